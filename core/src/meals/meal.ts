@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fingerprintSchema, recognitionResultSchema } from '../recognition/contract.ts';
+import { setbackSchema } from '../recognition/setback.ts';
 import { localDateSchema, timestampSchema } from '../time/local-time.ts';
 import { mealItemSchema, nameSchema } from './meal-item.ts';
 import { mealTypeSchema } from './meal-time.ts';
@@ -21,6 +22,11 @@ export const mealSchema = z.object({
   source: z.enum(['photo', 'manual', 'reused', 'import']),
   status: mealStatusSchema,
   items: z.array(mealItemSchema),
+  /** How many standard portions of its dish this is. It only describes: the items hold the real grams. */
+  portions: z.number().positive().optional(),
+  /** What the user said of the photo, kept for every try until they have reviewed it. */
+  request: z.object({ mealType: mealTypeSchema.optional(), hint: z.string().optional() }).optional(),
+  setback: setbackSchema.optional(),
   /** The server's whole reply, kept only until the user has reviewed it. */
   recognition: recognitionResultSchema.optional(),
   fingerprint: fingerprintSchema.optional(),
