@@ -1,0 +1,3 @@
+import { testOcrFolder } from './test-models.ts';
+
+console.log(await testOcrFolder());
