@@ -9,7 +9,9 @@ export const dishSchema = z.object({
   name: nameSchema,
   normalizedName: z.string(),
   mealTypes: z.array(mealTypeSchema),
+  /** When it is most often eaten. */
   timeOfDay: timeOfDaySchema,
+  usesByTimeOfDay: z.partialRecord(timeOfDaySchema, z.int().nonnegative()).optional(),
   tags: z.array(z.string()),
   /** One standard portion. */
   items: z.array(mealItemSchema).min(1),

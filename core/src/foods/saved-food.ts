@@ -21,3 +21,9 @@ export const savedFoodSchema = foodSchema.extend({
   updatedAt: timestampSchema,
 });
 export type SavedFood = z.infer<typeof savedFoodSchema>;
+
+const OWN_PREFIX = 'own:';
+
+/** The reference of a custom food or recipe. */
+export const ownFoodRef = (id: string) => OWN_PREFIX + id;
+export const isOwnFoodRef = (foodRef: string) => foodRef.startsWith(OWN_PREFIX);
