@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Food } from './food.ts';
+import { foodSchema } from './food.ts';
 
 export const foodCategorySchema = z.enum([
   'fruit',
@@ -34,22 +34,43 @@ export type FoodCategory = z.infer<typeof foodCategorySchema>;
 export const foodRoleSchema = z.enum(['main', 'side', 'snack', 'drink', 'condiment']);
 export type FoodRole = z.infer<typeof foodRoleSchema>;
 
-export interface CatalogueFood extends Food {
-  synonyms: string[];
-  category: FoodCategory;
-  role: FoodRole;
+/** The labels of the catalogue's portions. */
+export const portionUnitSchema = z.enum([
+  'serving',
+  'piece',
+  'slice',
+  'bowl',
+  'cup',
+  'tbsp',
+  'tsp',
+  'glass',
+  'can',
+  'bottle',
+  'shot',
+  'scoop',
+  'handful',
+]);
+export type PortionUnit = z.infer<typeof portionUnitSchema>;
+
+export const catalogueFoodSchema = foodSchema.extend({
+  synonyms: z.array(z.string()).default([]),
+  category: foodCategorySchema,
+  role: foodRoleSchema,
   /** The amount typically served, which is also the first portion. */
-  servingGrams: number;
+  servingGrams: z.number().positive(),
   /** One piece or slice of a countable food. */
-  pieceGrams?: number;
+  pieceGrams: z.number().positive().optional(),
   /** The generic food of which this is a variant, or its own `foodRef`. */
-  family: string;
+  family: z.string(),
   /** False when a photo cannot tell it from the generic food, such as skim milk. */
-  visible: boolean;
+  visible: z.boolean().default(true),
+  /** Among the foods that people log most. */
+  staple: z.boolean().default(false),
   /** What it looks like, where the name alone misleads. */
-  look?: string;
+  look: z.string().optional(),
   /** The foods usually served beside it. */
-  sides: string[];
+  sides: z.array(z.string()).default([]),
   /** The ingredients of a composed dish, as shares of its weight that add up to 1. */
-  parts?: { foodRef: string; share: number }[];
-}
+  parts: z.array(z.object({ foodRef: z.string(), share: z.number().positive().max(1) })).optional(),
+});
+export type CatalogueFood = z.infer<typeof catalogueFoodSchema>;
