@@ -1,0 +1,6 @@
+const config = require('expo/metro-config').getDefaultConfig(__dirname);
+
+// SQLite on the web is WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,11 @@
+import { useMessages } from '../../i18n/locale';
+import { Loading } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+
+export function TodayScreen() {
+  return (
+    <Screen kind="tab" title={useMessages().common.tabs.Today}>
+      <Loading />
+    </Screen>
+  );
+}

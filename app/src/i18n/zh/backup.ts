@@ -1,0 +1,1 @@
+export { backup } from '../en/backup';

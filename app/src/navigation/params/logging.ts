@@ -1,0 +1,5 @@
+import type { LogTarget } from './log-target';
+
+export type LoggingParams = {
+  FoodSearch: (LogTarget & { drinks?: boolean }) | undefined;
+};

@@ -1,0 +1,5 @@
+import type { LogTarget } from './log-target';
+
+export type PackagesParams = {
+  Product: LogTarget & { barcode: string };
+};

@@ -1,0 +1,1 @@
+export type ServerParams = { Server: undefined; Pair: { url?: string; token?: string } };

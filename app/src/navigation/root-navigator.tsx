@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { DishesScreen } from '../features/dishes/dishes-screen';
+import { HistoryScreen } from '../features/history/history-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
+import { TodayScreen } from '../features/today/today-screen';
+import type { RootParams, RouteName, TabParams } from './routes';
+import { allScreens } from './screens/all';
+import { TabBar } from './tab-bar';
+
+// On by default on phones. On the web it takes hidden tabs out of the keyboard's path.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Root = createNativeStackNavigator<RootParams>();
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Dishes" component={DishesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <Root.Navigator screenOptions={{ headerShown: false }}>
+      <Root.Screen name="Tabs" component={Tabs} />
+      {Object.entries(allScreens).map(([name, { component, modal }]) => (
+        <Root.Screen
+          key={name}
+          name={name as RouteName}
+          component={component as ComponentType}
+          options={{ presentation: modal ? 'fullScreenModal' : 'card' }}
+        />
+      ))}
+    </Root.Navigator>
+  );
+}
