@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { profileSchema } from '../body/profile.ts';
 import { nameSchema } from '../meals/meal-item.ts';
 import { clockTimeSchema } from '../time/local-time.ts';
 import { volumeMlSchema } from '../water/water-entry.ts';
@@ -21,10 +22,13 @@ export type Container = z.infer<typeof containerSchema>;
 /** Every field has a default or is optional, so settings stored before a field existed still open. */
 export const settingsSchema = z.object({
   volumeUnit: z.enum(['ml', 'floz']).default('ml'),
+  weightUnit: z.enum(['kg', 'lb']).default('kg'),
   /** Absent means the device's language. */
   language: languageSchema.optional(),
   reminders: reminderSettingsSchema.prefault({}),
   containers: z.array(containerSchema).default([]),
+  profile: profileSchema.optional(),
+  calculatorDismissed: z.boolean().default(false),
   /** Looking a barcode up in Open Food Facts sends it there, so it waits for the user's choice. */
   openFoodFacts: z.boolean().default(false),
 });
