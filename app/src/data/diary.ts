@@ -1,3 +1,4 @@
+import type { Records } from '@tracker/core/backup/contents';
 import type { WeightEntry } from '@tracker/core/body/weight-entry';
 import type { Dish } from '@tracker/core/dishes/dish';
 import type { SavedFood } from '@tracker/core/foods/saved-food';
@@ -6,6 +7,7 @@ import type { ImportBatch } from '@tracker/core/import/import-batch';
 import type { Meal, MealStatus } from '@tracker/core/meals/meal';
 import type { Settings } from '@tracker/core/settings/settings';
 import type { WaterEntry } from '@tracker/core/water/water-entry';
+import type { Vault } from './vault';
 import type { Query } from './query';
 
 /** Answers are shared between readers: copy before changing or sorting them. */
@@ -28,28 +30,20 @@ export interface Repositories {
   meals: DatedReads<Meal> & {
     withStatus(...statuses: MealStatus[]): Query<Meal[]>;
     ofDish(dishId: string): Query<Meal[]>;
-    /** Newest first; of one source, if given. */
-    latestConfirmed(count: number, source?: Meal['source']): Query<Meal[]>;
+    /** Newest first. */
+    latestConfirmed(count: number): Query<Meal[]>;
+    /** Newest first: confirmed meals that have the server's `estimate`. */
+    latestEstimated(count: number): Query<Meal[]>;
   };
   water: DatedReads<WaterEntry>;
   weights: DatedReads<WeightEntry>;
-  dishes: Reads<Dish>;
+  dishes: Reads<Dish> & { named(normalizedName: string): Query<Dish[]> };
   foods: Reads<SavedFood> & { byBarcode(barcode: string): Query<SavedFood | null> };
   goals: Reads<Goal>;
   imports: Reads<ImportBatch>;
 }
 
-export interface Records {
-  meals: Meal;
-  water: WaterEntry;
-  weights: WeightEntry;
-  dishes: Dish;
-  foods: SavedFood;
-  goals: Goal;
-  imports: ImportBatch;
-}
-
-interface Writes<T, Done> {
+export interface Writes<T, Done> {
   /** Inserts or replaces whole records. */
   put(records: T | readonly T[]): Done;
   remove(ids: string | readonly string[]): Done;
@@ -65,11 +59,13 @@ type Collections<Done> = { [K in keyof Records]: Repositories[K] & Writes<Record
 export type Transaction = Collections<void>;
 
 export interface Photos {
-  /** Resolves with the `photoPath` to store. A photo that no record names is removed some days later. */
+  /** Resolves with the `photoPath` to store. A photo is removed a week after its last record lets go of it. */
   save(jpeg: Uint8Array): Promise<string>;
   saveBase64(jpeg: string): Promise<string>;
   read(path: string): Promise<Uint8Array | undefined>;
   readBase64(path: string): Promise<string | undefined>;
+  /** For a photo just saved whose record could not be stored. */
+  discard(path: string): Promise<void>;
   /** An address that an image view can load during this launch. */
   uri(path: string): Promise<string | undefined>;
 }
@@ -84,5 +80,7 @@ export type Diary = Collections<Promise<void>> & {
   transact<T>(work: (tx: Transaction) => T | Promise<T>): Promise<T>;
   photos: Photos;
   newId: () => string;
+  now: () => Date;
+  vault: Vault;
   close(): Promise<void>;
 };
