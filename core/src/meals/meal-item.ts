@@ -24,3 +24,11 @@ export const mealItemSchema = z.object({
   estimate: z.object({ name: z.string(), grams: z.number(), foodRef: z.string().optional() }).optional(),
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
+
+/** Editors hold whatever was typed, so they ask this before saving. */
+export const canSaveItems = (items: readonly MealItem[]) =>
+  items.length > 0 && items.every((item) => mealItemSchema.safeParse(item).success);
+
+export const foodRefsOf = (items: readonly MealItem[]) => [
+  ...new Set(items.flatMap((item) => item.foodRef ?? [])),
+];

@@ -25,7 +25,13 @@ export const mealSchema = z.object({
   /** How many standard portions of its dish this is. It only describes: the items hold the real grams. */
   portions: z.number().positive().optional(),
   /** What the user said of the photo, kept for every try until they have reviewed it. */
-  request: z.object({ mealType: mealTypeSchema.optional(), hint: z.string().optional() }).optional(),
+  request: z
+    .object({
+      mealType: mealTypeSchema.optional(),
+      hint: z.string().optional(),
+      barcode: z.string().optional(),
+    })
+    .optional(),
   setback: setbackSchema.optional(),
   /** The server's whole reply, kept only until the user has reviewed it. */
   recognition: recognitionResultSchema.optional(),

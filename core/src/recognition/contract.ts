@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { gramsSchema, nameSchema } from '../meals/meal-item.ts';
 import { mealTypeSchema, timeOfDaySchema } from '../meals/meal-time.ts';
-import { per100gSchema } from '../nutrition/nutrients.ts';
+import { NUTRIENT_KEYS, per100gSchema } from '../nutrition/nutrients.ts';
 import { timestampSchema } from '../time/local-time.ts';
 
 export const MAX_HINT_LENGTH = 200;
@@ -32,8 +32,10 @@ export type Candidate = z.infer<typeof candidateSchema>;
 export const recognizedItemSchema = candidateSchema.extend({
   confidence: z.number().min(0).max(1),
   alternatives: z.array(candidateSchema).default([]),
-  /** Values read from a label that the user should check against the print. */
-  doubtful: z.array(per100gSchema.keyof()).optional(),
+  /** Values read from a label that the user should check against the print; `grams` is the serving. */
+  doubtful: z.array(z.enum([...NUTRIENT_KEYS, 'grams'])).optional(),
+  /** For a label, what its values were printed for. */
+  printedPer: z.enum(['100', 'serving']).optional(),
 });
 export type RecognizedItem = z.infer<typeof recognizedItemSchema>;
 
