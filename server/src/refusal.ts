@@ -8,6 +8,7 @@ export const REFUSAL_STATUS = {
   'not-found': 404,
   'too-large': 413,
   'unsupported-image': 415,
+  'unsupported-type': 415,
   'rate-limited': 429,
   busy: 429,
   starting: 503,

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import type { Photo } from '../recognition/photo.ts';
 import { Refusal } from '../refusal.ts';
+import { isWholeHeic } from './heic-boxes.ts';
 import { formatOf } from './image-format.ts';
 
 export const DEFAULT_MAX_MEGAPIXELS = 64;
@@ -37,6 +38,7 @@ async function openWithSharp(bytes: Uint8Array, maxMegapixels: number): Promise<
 
 /** sharp ships without HEVC. libheif applies the file's rotation and mirroring itself. */
 async function openHeic(buffer: Uint8Array, maxMegapixels: number): Promise<Sharp> {
+  if (!isWholeHeic(buffer)) throw new Error('The file is cut off.');
   const { default: heic } = await import('heic-decode');
   const images = await heic.all({ buffer });
   try {

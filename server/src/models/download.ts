@@ -32,6 +32,8 @@ export interface DownloadOptions {
   stallMs?: number;
 }
 
+class ChecksumError extends Error {}
+
 /** Afterwards every file is in the folder and matches its checksum. A file never appears there half written. */
 export async function ensureModelFiles(files: readonly ModelFile[], options: DownloadOptions) {
   for (const file of files) await ensureModelFile(file, options);
@@ -41,22 +43,40 @@ async function ensureModelFile(file: ModelFile, options: DownloadOptions) {
   const target = join(options.folder, file.saveAs);
   if (await isIntact(target, file)) return;
 
-  await mkdir(dirname(target), { recursive: true });
-  // Replicas share a folder: one downloads while the others wait, and the lock of a killed one goes stale.
-  const release = await lock(target, { realpath: false, retries: { forever: true, maxTimeout: 500 } });
   try {
-    if (await isIntact(target, file)) return;
-    await rm(target, { force: true });
-    await pRetry(() => download(file, target, options), {
-      retries: 4,
-      minTimeout: 250,
-      signal: options.signal,
-    });
+    await mkdir(dirname(target), { recursive: true });
+    const release = await waitForLock(target, options.signal);
+    try {
+      if (!(await isIntact(target, file))) await replace(file, target, options);
+    } finally {
+      await release().catch(() => undefined);
+    }
   } catch (cause) {
     throw new Error(`Could not download ${urlOf(file, options)} to ${target}: ${reasonOf(cause)}`, { cause });
-  } finally {
-    await release();
   }
+}
+
+/** Replicas share a folder: one downloads while the others wait, and the lock of a killed one goes stale. */
+const waitForLock = (target: string, signal?: AbortSignal) =>
+  // A laptop that slept loses its lock, which is no reason to stop: the checksum still guards the result.
+  pRetry(() => lock(target, { realpath: false, onCompromised: () => undefined }), {
+    shouldRetry: ({ error }) => 'code' in error && error.code === 'ELOCKED',
+    retries: Infinity,
+    minTimeout: 250,
+    factor: 1,
+    signal,
+  });
+
+async function replace(file: ModelFile, target: string, options: DownloadOptions) {
+  await rm(target, { force: true });
+  let mismatches = 0;
+  await pRetry(() => download(file, target, options), {
+    // A damaged part file earns one fresh download; a hub with other bytes would only send them again.
+    shouldRetry: ({ error }) => !(error instanceof ChecksumError) || ++mismatches < 2,
+    retries: 4,
+    minTimeout: 250,
+    signal: options.signal,
+  });
 }
 
 async function download(file: ModelFile, target: string, options: DownloadOptions) {
@@ -70,7 +90,7 @@ async function download(file: ModelFile, target: string, options: DownloadOption
   }
   if (!(await isIntact(partial, file))) {
     await rm(partial);
-    throw new Error('its checksum is not the pinned one');
+    throw new ChecksumError('its checksum is not the pinned one');
   }
   await rename(partial, target);
 }

@@ -1,0 +1,85 @@
+import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import type { FastifyInstance } from 'fastify';
+import { createServer } from '../http/server.ts';
+import { log } from '../log.ts';
+import { fetchOptionalModels, fetchRequiredModels } from '../models/fetch-models.ts';
+import type { Settings } from '../settings.ts';
+import { type Engine, startEngine } from '../workers/engine.ts';
+import { servingSettings } from './exposure.ts';
+import { lanAddresses, pairingInstructions } from './pairing-code.ts';
+
+/** Under the 30 seconds that Kubernetes allows by default. */
+const SHUTDOWN_DEADLINE_MS = 20_000;
+
+/** `prepareWebApp` runs while the models download, and resolves with the folder to serve. */
+export async function serve(args: string[], prepareWebApp?: () => Promise<string>) {
+  const { values: flags } = parseArgs({
+    args,
+    options: { lan: { type: 'boolean', default: false }, web: { type: 'string' } },
+  });
+  const settings = servingSettings(process.env, flags.lan);
+
+  let engine: Engine | undefined;
+  void fetchOptionalModels(settings);
+  const loading = fetchRequiredModels(settings).then(async () => (engine = await startEngine(settings)));
+  const opening = (async () => {
+    const webFolder = flags.web ?? (await prepareWebApp?.());
+    const app = await createServer({ settings, webFolder, currentEngine: () => engine });
+    return { app, port: await listen(app, settings) };
+  })();
+
+  const [loaded, { app, port }] = await Promise.all([loading, opening]);
+  stopOnSignal(app, loaded);
+
+  log(`Ready at http://${localHostOf(settings)}:${port} (${settings.WORKERS} × ${settings.THREADS} threads)`);
+  if (flags.lan) await printPairing(settings, port);
+}
+
+async function listen(app: FastifyInstance, { LISTEN = '127.0.0.1', PORT }: Settings) {
+  try {
+    await app.listen({ host: LISTEN, port: PORT });
+    return (app.server.address() as AddressInfo).port;
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
+    throw new Error(`Port ${PORT} is in use. Stop the other program, or set PORT to another number.`, {
+      cause,
+    });
+  }
+}
+
+function localHostOf({ LISTEN = '0.0.0.0' }: Settings) {
+  if (LISTEN === '0.0.0.0' || LISTEN === '::') return '127.0.0.1';
+  return LISTEN.includes(':') ? `[${LISTEN}]` : LISTEN;
+}
+
+async function printPairing(settings: Settings, port: number) {
+  const listensEverywhere = settings.LISTEN === '0.0.0.0' || settings.LISTEN === '::';
+  const hosts = listensEverywhere ? lanAddresses(networkInterfaces()) : [localHostOf(settings)];
+  const [url, ...others] = settings.PUBLIC_URL
+    ? [settings.PUBLIC_URL]
+    : hosts.map((host) => `http://${host}:${port}`);
+
+  if (url) log(await pairingInstructions({ url, token: settings.TOKEN }));
+  else log('This machine has no private network address to pair with. Join a network, or set PUBLIC_URL.');
+  if (others.length > 0) log(`If the phone cannot reach that address, try ${others.join(' or ')}.`);
+
+  const local = `http://${localHostOf(settings)}:${port}`;
+  log(
+    `To use the web app on this machine, open ${local}/pair?${new URLSearchParams({ url: local, token: settings.TOKEN ?? '' }).toString()}`,
+  );
+}
+
+/** Takes no new connection, answers the photos it has, and exits. */
+function stopOnSignal(app: FastifyInstance, engine: Engine) {
+  let stopping: Promise<never> | undefined;
+  async function stop() {
+    setTimeout(() => process.exit(1), SHUTDOWN_DEADLINE_MS);
+    await app.close();
+    await engine.pool.close();
+    return process.exit(0);
+  }
+  // One Ctrl-C arrives several times, since npm and the launcher each pass it on.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+}

@@ -1,0 +1,28 @@
+import type { Settings } from '../settings.ts';
+import type { PhotoReader } from './photo-reader.ts';
+import { WorkerPool } from './pool.ts';
+import { validReply } from './valid-reply.ts';
+import type { WorkerData } from './worker.ts';
+
+export interface Engine extends PhotoReader {
+  pool: WorkerPool;
+}
+
+/** Loads the models, which must be in their folder already. Every reply is valid by the wire contract. */
+export async function startEngine(
+  settings: Settings,
+  workerFile = new URL('worker.ts', import.meta.url),
+): Promise<Engine> {
+  const pool = await WorkerPool.start({
+    workerFile,
+    workerData: {
+      modelFolder: settings.MODEL_FOLDER,
+      ocrFolder: settings.OCR_MODEL_FOLDER,
+      threads: settings.THREADS,
+    } satisfies WorkerData,
+    workers: settings.WORKERS,
+    queue: settings.QUEUE,
+    maxMegapixels: settings.MAX_MEGAPIXELS,
+  });
+  return { pool, recognize: async (...job) => validReply(await pool.recognize(...job)) };
+}
