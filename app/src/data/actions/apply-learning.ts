@@ -9,7 +9,7 @@ export type Learned = Personalized & { offers: DishOffer[] };
 /** What the diary knows about a freshly recognised meal. It writes nothing. */
 export async function applyLearning(diary: Pick<Diary, 'meals' | 'dishes'>, meal: Meal): Promise<Learned> {
   const [confirmed, dishes] = await Promise.all([
-    diary.meals.latestConfirmed(LESSONS_KEPT, 'photo'),
+    diary.meals.latestEstimated(LESSONS_KEPT),
     diary.dishes.all(),
   ]);
   const personalized = personalize(meal, confirmed, dishes);

@@ -1,3 +1,4 @@
+import { ImportScreen } from '../../features/import/import-screen';
 import type { Screens } from '../routes';
 
-export const importingScreens: Screens = {};
+export const importingScreens: Screens = { Import: { component: ImportScreen } };
