@@ -1,0 +1,47 @@
+export type Vector = Float32Array;
+
+export function dot(a: Vector, b: Vector) {
+  let sum = 0;
+  for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
+  return sum;
+}
+
+export function unit(vector: Vector) {
+  const length = Math.sqrt(dot(vector, vector)) || 1;
+  return vector.map((value) => value / length);
+}
+
+export function addVectors(vectors: readonly Vector[], weights?: ArrayLike<number>) {
+  const total = new Float32Array(vectors[0]!.length);
+  vectors.forEach((vector, index) => {
+    const weight = weights?.[index] ?? 1;
+    for (let i = 0; i < total.length; i++) total[i]! += weight * vector[i]!;
+  });
+  return total;
+}
+
+/** Views of a row-major matrix. */
+export const rowsOf = (matrix: Vector, width: number) =>
+  Array.from({ length: matrix.length / width }, (_, row) => matrix.subarray(row * width, (row + 1) * width));
+
+export function joinRows(rows: readonly Vector[]) {
+  const matrix = new Float32Array(rows.reduce((length, row) => length + row.length, 0));
+  rows.reduce((offset, row) => (matrix.set(row, offset), offset + row.length), 0);
+  return matrix;
+}
+
+const peakOf = (vector: Vector) =>
+  vector.reduce((peak, value) => Math.max(peak, Math.abs(value)), Number.EPSILON);
+
+/** A direction as base64 int8. */
+export function toInt8(vector: Vector) {
+  const scale = 127 / peakOf(vector);
+  return Buffer.from(Int8Array.from(vector, (value) => Math.round(value * scale)).buffer).toString('base64');
+}
+
+/** Embeddings have a few large values among many small ones; storing square roots keeps both. */
+export const packDirection = (vector: Vector) =>
+  toInt8(vector.map((value) => Math.sign(value) * Math.sqrt(Math.abs(value))));
+
+export const unpackDirection = (packed: string) =>
+  unit(Float32Array.from(new Int8Array(Buffer.from(packed, 'base64')), (root) => root * Math.abs(root)));
