@@ -5,7 +5,7 @@ import { createRepositories, currentSettings } from './repositories';
 import { createTransaction, withWrites } from './transaction';
 import type { Vault } from './vault';
 
-export function createDiary(vault: Vault, close: () => Promise<void>): Diary {
+export function createDiary(vault: Vault): Diary {
   const { device, store, ledger } = vault;
   const transact: Diary['transact'] = (work) => ledger.transact((draft) => work(createTransaction(draft)));
 
@@ -24,6 +24,6 @@ export function createDiary(vault: Vault, close: () => Promise<void>): Diary {
     newId: device.newId,
     now: device.now,
     vault,
-    close,
+    close: vault.close,
   };
 }

@@ -18,5 +18,9 @@ const driverOf = (database: SQLiteDatabase): SqlDriver => ({
 export const sqlite: Sqlite = {
   open: async (name) => driverOf(await openDatabaseAsync(name)),
   openCopy: async (bytes) => driverOf(await deserializeDatabaseAsync(bytes)),
-  remove: (name) => deleteDatabaseAsync(name),
+  async remove(name) {
+    // Deleting a database that does not exist is an error, and opening one makes it exist.
+    await (await openDatabaseAsync(name)).closeAsync();
+    await deleteDatabaseAsync(name);
+  },
 };

@@ -17,7 +17,7 @@ export function createConnection(driver: SqlDriver) {
     }
   }
 
-  return { use, damage$: damage.asObservable() };
+  return { use, damage$: damage.asObservable(), reportDamage: (error: unknown) => damage.next(error) };
 }
 export type Connection = ReturnType<typeof createConnection>;
 

@@ -5,7 +5,8 @@ import type { Index } from '../sqlite/query-sql';
 
 export interface Stored extends Records {
   settings: Settings;
-  format: { version: number };
+  /** `erasing` is set from when Delete all has removed the records until it has removed their traces. */
+  format: { version: number; erasing?: boolean };
   /** Photos that a record has stopped naming. */
   released: { path: string; on: string };
 }

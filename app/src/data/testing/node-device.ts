@@ -16,6 +16,7 @@ export function nodeDriver(path: string, afterClose = () => {}): SqlDriver {
     run: async (sql, params) => void database.prepare(sql).run(...params),
     all: async <Row>(sql: string, params: SqlValue[]) => database.prepare(sql).all(...params) as Row[],
     async serialize() {
+      if (path !== ':memory:') return new Uint8Array(fs.readFileSync(path));
       const copy = scratchFile();
       database.prepare('VACUUM INTO ?').run(copy);
       const bytes = new Uint8Array(fs.readFileSync(copy));

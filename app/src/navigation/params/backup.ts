@@ -1,1 +1,2 @@
-export type BackupParams = { Backup: undefined };
+/** `ask: 'delete'` opens the screen with the Delete all question showing. */
+export type BackupParams = { Backup: { ask?: 'delete' } | undefined };

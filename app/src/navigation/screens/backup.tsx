@@ -1,3 +1,4 @@
+import { BackupScreen } from '../../features/backup/backup-screen';
 import type { Screens } from '../routes';
 
-export const backupScreens: Screens = {};
+export const backupScreens: Screens = { Backup: { component: BackupScreen } };
