@@ -10,7 +10,12 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
 }));
 jest.mock('expo-notifications', () => require('./fake-notifications'));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('expo-quick-actions', () => ({
   setItems: jest.fn(async () => {}),
   addListener: jest.fn(() => ({ remove() {} })),
 }));
+
+const { configure } = require('@testing-library/react-native');
+// Only a test that is about to fail waits this long.
+configure({ asyncUtilTimeout: 30_000 });

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Stack } from './layout';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -38,6 +39,29 @@ export function Segmented<Value extends string | number>({
         );
       })}
     </View>
+  );
+}
+
+interface LabelledChoiceProps<Value extends string> extends Omit<ChoiceProps<Value>, 'options'> {
+  values: readonly Value[];
+  names: Record<NoInfer<Value>, string>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Segmented` as a form's field, under its label. */
+export function LabelledChoice<Value extends string>({
+  values,
+  names,
+  style,
+  ...choice
+}: LabelledChoiceProps<Value>) {
+  return (
+    <Stack gap="xs" style={style}>
+      <Text variant="label" color="muted" aria-hidden>
+        {choice.label}
+      </Text>
+      <Segmented {...choice} options={values.map((value) => ({ value, label: names[value] }))} />
+    </Stack>
   );
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { targetsSchema } from '../goals/goal.ts';
 import { kcalFromMacros } from '../nutrition/nutrients.ts';

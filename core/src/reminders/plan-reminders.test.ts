@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { reminderSettingsSchema } from '../settings/settings.ts';
 import { clockTimeOf, toLocalDate, toTimestamp } from '../time/local-time.ts';

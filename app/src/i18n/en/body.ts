@@ -1,1 +1,50 @@
-export const body = {};
+export const body = {
+  weight: {
+    title: 'Weight',
+    log: 'Log weight',
+    trend: 'Trend',
+    trendNote: 'The trend evens out day-to-day swings.',
+    entries: 'Weigh-ins',
+    more: 'Show earlier',
+    remove: (date: string) => `Remove the weight of ${date}`,
+    removed: 'Weight removed',
+    emptyTitle: 'No weigh-ins yet',
+    emptyMessage: 'Weigh in now and then to see your trend and how much energy you really use.',
+  },
+  energy: {
+    title: 'Energy you use',
+    perDay: (kcal: string) => `${kcal} a day`,
+    basis: (days: number, change: string) =>
+      `From ${days} logged days and a weight change of ${change} a week.`,
+    needs: (days: number, weighIns: number) =>
+      `An estimate needs ${days} fully logged days and ${weighIns} weigh-ins, spread over at least two of the last four weeks.`,
+    progress: (days: number, weighIns: number) => `Logged days so far: ${days}. Weigh-ins: ${weighIns}.`,
+    apply: (kcal: string) => `Set my target to ${kcal}`,
+    matches: 'Your target already fits this.',
+  },
+  calculator: {
+    title: 'Work out my targets',
+    sex: 'Sex',
+    sexes: { female: 'Female', male: 'Male', unstated: 'Not stated' },
+    age: 'Age',
+    years: 'years',
+    height: 'Height',
+    heightUnit: { kg: 'cm', lb: 'in' },
+    units: 'Units',
+    activity: 'Activity',
+    activities: { sitting: 'Low', light: 'Light', active: 'Active', athlete: 'Intense' },
+    activityDetail: {
+      sitting: 'Mostly sitting, little exercise',
+      light: 'Walking, or exercise 1 to 3 days a week',
+      active: 'Exercise 3 to 5 days a week',
+      athlete: 'Hard exercise or physical work on most days',
+    },
+    aim: 'Aim',
+    aims: { lose: 'Lose', maintain: 'Maintain', gain: 'Gain' },
+    result: 'Your daily targets',
+    noDeficit: 'Your weight is already low for your height, so these targets maintain it.',
+    caveat:
+      'An estimate for healthy adults. If you are pregnant or have a medical condition, ask your doctor.',
+    use: 'Use these targets',
+  },
+};

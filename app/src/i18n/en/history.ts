@@ -1,1 +1,16 @@
-export const history = {};
+export const history = {
+  period: 'Period',
+  lastDays: (days: number) => `${days} days`,
+  average: (amount: string) => `${amount} a day`,
+  nothingLogged: 'Nothing logged',
+  chart: (name: string, values: string) => `${name} by day: ${values}`,
+  days: 'Days',
+  chartNote: 'Averages are of the days with entries. The dashed line is each day’s target.',
+  kcalMet: 'Calorie target met',
+  waterMet: 'Water target met',
+  emptyTitle: 'No days yet',
+  emptyMessage: 'Each day you log a meal or a drink appears here.',
+  goToToday: 'Go to Today',
+  goToDate: 'Go to a date',
+  open: 'Open',
+};

@@ -1,0 +1,64 @@
+import { targetsOn } from '@tracker/core/goals/goal';
+import { targetsMet } from '@tracker/core/goals/targets-met';
+import { dayTotals } from '@tracker/core/nutrition/totals';
+import { shiftDate } from '@tracker/core/time/local-time';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import { useDiary } from '../../data/diary-context';
+import { periodQuery } from '../../data/period';
+import { useLive } from '../../data/use-live';
+import { useFormat, useMessages } from '../../i18n/locale';
+import { useAppNavigation } from '../../navigation/routes';
+import { useToday } from '../../platform/clock';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { MacroLine } from '../../ui/macro-line';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+/** Reads its own day, so only the rows on screen cost anything. */
+export function DayRow({ date }: { date: string }) {
+  const { history: t, common } = useMessages();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const day = useLive(periodQuery(useDiary(), date));
+  if (!day) return <View style={styles.row} />;
+
+  const totals = dayTotals(day.meals, day.water);
+  const met = targetsMet(totals, targetsOn(date, day.goals));
+  const nearby = { [today]: common.today, [shiftDate(today, -1)]: common.yesterday };
+  const title =
+    nearby[date] ?? format.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+  const [kcal, water] = [format.kcal(totals.nutrients.kcal ?? 0), format.volume(totals.fluidMl)];
+  return (
+    <Touchable
+      label={[title, kcal, met.kcal && t.kcalMet, water, met.water && t.waterMet].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Day', { date })}
+      style={styles.row}
+    >
+      <Row wrap justify="space-between" style={styles.line}>
+        <Text variant="strong">{title}</Text>
+        <Row gap="xs">
+          {met.kcal && <Icon glyph={CircleCheck} color="energy" size={16} />}
+          <Text variant="strong">{kcal}</Text>
+        </Row>
+      </Row>
+      <Row wrap justify="space-between" style={styles.line}>
+        <MacroLine nutrients={totals.nutrients} digits={0} />
+        <Row gap="xs">
+          {met.water && <Icon glyph={CircleCheck} color="water" size={16} />}
+          <Text variant="label" color="water">
+            {water}
+          </Text>
+        </Row>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 68, paddingVertical: space.md, gap: 2 },
+  line: { rowGap: 0 },
+});

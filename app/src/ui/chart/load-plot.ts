@@ -1,0 +1,1 @@
+export const loadPlot = () => import('./plot');
