@@ -11,7 +11,7 @@ import { writeData } from './write-data.ts';
 
 /** Leaves out what the schema fills in by default. */
 function toStored({ foodRef, name, per100g, portions, gramsPerMl, ...details }: CatalogueFood) {
-  const { synonyms, sides, visible, staple } = details;
+  const { synonyms, sides, visible } = details;
   return [
     toFoodRow({ foodRef, name, per100g, portions, gramsPerMl }),
     {
@@ -19,7 +19,6 @@ function toStored({ foodRef, name, per100g, portions, gramsPerMl, ...details }: 
       synonyms: synonyms.length > 0 ? synonyms : undefined,
       sides: sides.length > 0 ? sides : undefined,
       visible: visible ? undefined : false,
-      staple: staple || undefined,
     },
   ];
 }

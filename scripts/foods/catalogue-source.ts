@@ -34,7 +34,7 @@ const isTableRef = (source: string) => source.includes(':');
 function parseEntry(line: string, heading: string, family: string | undefined) {
   const [category, role] = headingSchema.parse(heading);
   const [marked = '', portions, source = '', ...rest] = list('|').parse(line);
-  const [name = '', ...synonyms] = list(';').parse(marked.replace(/^[*~]/, ''));
+  const [name = '', ...synonyms] = list(';').parse(marked.replace(/^~/, ''));
   const options = optionsSchema.parse(Object.fromEntries(rest.map((option) => option.split(': '))));
   return {
     foodRef: slugOf(name),
@@ -43,7 +43,6 @@ function parseEntry(line: string, heading: string, family: string | undefined) {
     category,
     role: options.role ?? role,
     family: family ?? slugOf(name),
-    staple: marked.startsWith('*'),
     visible: !marked.startsWith('~'),
     /** Grams, or millilitres for a drink. */
     portions: amounts(portionUnitSchema).parse(portions),

@@ -64,8 +64,6 @@ export const catalogueFoodSchema = foodSchema.extend({
   family: z.string(),
   /** False when a photo cannot tell it from the generic food, such as skim milk. */
   visible: z.boolean().default(true),
-  /** Among the foods that people log most. */
-  staple: z.boolean().default(false),
   /** What it looks like, where the name alone misleads. */
   look: z.string().optional(),
   /** The foods usually served beside it. */

@@ -33,7 +33,7 @@ interface Term {
   bias: number;
 }
 
-const WEIGHT = { quality: 2, coverage: 1, exact: 0.6, firstWord: 0.25, sameOrder: 0.05, synonym: -0.15 };
+const WEIGHT = { quality: 2, coverage: 1, exact: 0.6, firstWord: 0.25, sameOrder: 0.05, synonym: -0.2 };
 const MAX_QUERY_WORDS = 12;
 const MAX_QUERY_LENGTH = 200;
 

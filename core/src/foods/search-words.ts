@@ -1,9 +1,7 @@
 import { normalizeName } from '../text/normalize.ts';
 
 const LINKING_WORDS = new Set(
-  'a an and or of the with in on n s con de del y al el la le les du des d l et au aux avec mit und'.split(
-    ' ',
-  ),
+  'a an and or of with in on n s con de del y al el la le les du des d l et au aux avec mit und'.split(' '),
 );
 
 const PLAIN_ASCII = /^[ -~]*$/;

@@ -1,0 +1,111 @@
+import { MIN_GRAMS } from '../meals/meal-item.ts';
+import type { Language } from '../settings/language.ts';
+import type { CatalogueFood } from './catalogue-food.ts';
+import type { Food } from './food.ts';
+import { type FoodFinder, type NamedFood, createFoodFinder } from './food-finder.ts';
+import type { LocalNames } from './local-names.ts';
+import { type PhraseItem, parsePhrase } from './phrase/parse-phrase.ts';
+import { localPortionLabel } from './portion-words.ts';
+import { STAPLES } from './staples.ts';
+
+export interface WeighedFood {
+  food: Food;
+  grams: number;
+}
+
+/** The reference foods, named in one language. */
+export interface FoodLibrary {
+  search(query: string, limit: number): Food[];
+  find(foodRef: string): Food | undefined;
+  /** That much of a composed dish as its ingredients; empty for any other food. */
+  partsOf(foodRef: string, grams: number): WeighedFood[];
+  /** The user's own foods win over reference foods that match no better. */
+  parsePhrase(text: string, ownFoods?: readonly Food[]): PhraseItem[];
+  /** The foods and drinks that people log most, for someone with no history yet. */
+  staples(): Food[];
+}
+
+export interface FoodSources {
+  catalogue: readonly CatalogueFood[];
+  table: readonly Food[];
+  names: LocalNames;
+  language: Language;
+}
+
+/** A plain everyday food outranks a table row even on a worse match. The small steps only break near ties. */
+const BOOST = { own: 1.45, everyday: 1.2, staple: 0.15, generic: 0.03, brandOrBabyFood: -0.3 };
+const BRAND_OR_BABY_FOOD = /[A-Z]{4}|^(Baby|Infant|Toddler)/;
+
+function localised(
+  { foodRef, name, per100g, portions, gramsPerMl }: Food,
+  { names, language }: FoodSources,
+): Food {
+  return {
+    foodRef,
+    name: names[foodRef]?.[0] ?? name,
+    per100g,
+    portions: portions.map(({ label, grams }) => ({ label: localPortionLabel(label, language), grams })),
+    ...(gramsPerMl && { gramsPerMl }),
+  };
+}
+
+/** English names stay searchable in every language. */
+function namedEveryday(entry: CatalogueFood, sources: FoodSources): NamedFood {
+  const [name = '', ...synonyms] = [...(sources.names[entry.foodRef] ?? []), entry.name, ...entry.synonyms];
+  const boost =
+    BOOST.everyday +
+    (STAPLES.includes(entry.foodRef) ? BOOST.staple : 0) +
+    (entry.family === entry.foodRef ? BOOST.generic : 0);
+  return { food: localised(entry, sources), name, synonyms, boost };
+}
+
+const namedRow = (food: Food): NamedFood => ({
+  food,
+  name: food.name,
+  boost: BRAND_OR_BABY_FOOD.test(food.name) ? BOOST.brandOrBabyFood : 0,
+});
+
+const ownFinders = new WeakMap<readonly Food[], FoodFinder>();
+
+function finderOfOwn(foods: readonly Food[]) {
+  const finder =
+    ownFinders.get(foods) ??
+    createFoodFinder(foods.map((food) => ({ food, name: food.name, boost: BOOST.own })));
+  ownFinders.set(foods, finder);
+  return finder;
+}
+
+export function createFoodLibrary(sources: FoodSources): FoodLibrary {
+  const { catalogue, table, language } = sources;
+  const everyday = catalogue.map((entry) => namedEveryday(entry, sources));
+  const finder = createFoodFinder(everyday, table.map(namedRow));
+  const everydayByRef = new Map(everyday.map(({ food }) => [food.foodRef, food]));
+  const shown = (food: Food) =>
+    language === 'en' || everydayByRef.has(food.foodRef) ? food : localised(food, sources);
+
+  function find(foodRef: string) {
+    const food = everydayByRef.get(foodRef) ?? table.find((row) => row.foodRef === foodRef);
+    return food && shown(food);
+  }
+
+  function partsOf(foodRef: string, grams: number) {
+    const dish = catalogue.find((entry) => entry.foodRef === foodRef);
+    return (dish?.parts ?? []).flatMap((part) => {
+      const found = find(part.foodRef);
+      if (!found) return [];
+      // The milk in porridge was not drunk, so opening the dish must not add to the day's fluid.
+      const { gramsPerMl, ...solid } = found;
+      const food = dish?.gramsPerMl ? { ...solid, gramsPerMl: gramsPerMl ?? dish.gramsPerMl } : solid;
+      return { food, grams: Math.max(MIN_GRAMS, Math.round(grams * part.share)) };
+    });
+  }
+
+  return {
+    find,
+    partsOf,
+    search: (query, limit) => finder.match(query, limit).map(({ item }) => shown(item)),
+    parsePhrase: (text, ownFoods) =>
+      parsePhrase(text, language, ownFoods ? [finderOfOwn(ownFoods), finder] : [finder]),
+    staples: () => STAPLES.flatMap((foodRef) => find(foodRef) ?? []),
+  };
+}

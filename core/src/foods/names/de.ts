@@ -1,0 +1,1 @@
+export { default } from '../../../data/names/de.json' with { type: 'json' };

@@ -1,0 +1,1 @@
+export { default } from '../../../data/names/es.json' with { type: 'json' };

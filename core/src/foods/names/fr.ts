@@ -1,0 +1,1 @@
+export { default } from '../../../data/names/fr.json' with { type: 'json' };

@@ -1,0 +1,1 @@
+export { default } from '../../../data/names/zh.json' with { type: 'json' };

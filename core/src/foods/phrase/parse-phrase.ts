@@ -1,0 +1,57 @@
+import { MAX_GRAMS, MIN_GRAMS } from '../../meals/meal-item.ts';
+import type { Language } from '../../settings/language.ts';
+import type { Food } from '../food.ts';
+import type { FoodFinder } from '../food-finder.ts';
+import type { Match } from '../search-index.ts';
+import { type PhrasePart, splitPhrase } from './split-phrase.ts';
+import { weigh } from './weigh.ts';
+
+export interface PhraseItem {
+  /** The words this item came from. */
+  text: string;
+  /** An amount or a count was typed, so this is more than a search. */
+  stated: boolean;
+  /** Absent, with `grams`, when no food fits or the amount is not one a meal can hold. */
+  food?: Food;
+  grams?: number;
+  alternatives: Food[];
+}
+
+/** Far above a dictated day of meals. What lies beyond comes back as one item that was not understood. */
+export const MAX_PHRASE_LENGTH = 2000;
+const CANDIDATES = 5;
+const MIN_QUALITY = 0.45;
+
+/** Unknown words may surround a whole name ("homemade lasagna"), but never complete half of one. */
+const isConvincing = ({ found, coverage, quality }: Match<Food>) =>
+  found === 1 ? quality >= MIN_QUALITY : coverage === 1 && quality > 0.9;
+
+function toItem({ text, name, amount }: PhrasePart, finders: readonly FoodFinder[]): PhraseItem {
+  const matches = finders
+    .flatMap((finder) => finder.match(name, CANDIDATES))
+    .sort((a, b) => b.found - a.found || b.score - a.score);
+  const foods = [...new Map(matches.map(({ item }) => [item.foodRef, item])).values()].slice(0, CANDIDATES);
+  const stated = amount.measures.length > 0;
+  const food = matches.find(isConvincing)?.item;
+  const grams = food ? weigh(food, amount) : NaN;
+  if (!food || !(grams > 0 && grams <= MAX_GRAMS)) return { text, stated, alternatives: foods };
+  return {
+    text,
+    stated,
+    food,
+    grams: Math.max(MIN_GRAMS, Math.round(grams * 10) / 10),
+    alternatives: foods.filter(({ foodRef }) => foodRef !== food.foodRef),
+  };
+}
+
+/** "2 eggs, a slice of toast and 300 ml milk" as three weighed foods. */
+export function parsePhrase(text: string, language: Language, finders: readonly FoodFinder[]): PhraseItem[] {
+  const cut =
+    text.length > MAX_PHRASE_LENGTH ? text.slice(0, MAX_PHRASE_LENGTH).search(/[^,;\n，、]*$/) : text.length;
+  const parts = splitPhrase(text.slice(0, cut), language, (words) =>
+    finders.some((finder) => finder.isName(words)),
+  );
+  const items = parts.map((part) => toItem(part, finders));
+  const rest = text.slice(cut).trim();
+  return rest ? [...items, { text: rest, stated: false, alternatives: [] }] : items;
+}

@@ -1,0 +1,120 @@
+import type { Language } from '../../settings/language.ts';
+import { type Amount, readAmount } from './amount.ts';
+import { numberWordsOf } from './number-words.ts';
+import { type Token, tokenize } from './tokens.ts';
+import { SIZES, UNITS } from './units.ts';
+import { isExact } from './weigh.ts';
+
+export interface PhrasePart {
+  /** As it was typed. */
+  text: string;
+  name: string;
+  amount: Amount;
+}
+
+/** Whether these words, in this order, are the whole name of a food. */
+export type IsName = (words: string[]) => boolean;
+
+const wordSet = (words: string) => new Set(words.split(' '));
+const JOINERS = wordSet('and with plus then also y con mas und mit sowie dazu et avec puis');
+const EXCLUDERS = wordSet('without sin ohne sans');
+/** What people say before the first food when they dictate. */
+const OPENERS = wordSet(
+  'i ve just had have ate drank for today breakfast lunch dinner some about around my me he comi comido bebi tome ' +
+    'unos unas el la los las ich habe hatte etwas ca j ai mange bu du des le les l 我 吃 喝 了 早 午 晚 餐 今 天',
+);
+const CLOSERS = /\s(?:(?:for|at) (?:breakfast|lunch|dinner|a snack)|on the side|today|gegessen|getrunken)$/;
+const MAX_NAME_WORDS = 7;
+
+const wordsOf = (tokens: readonly Token[]) => tokens.map(({ word }) => word);
+const endsItem = (token: Token | undefined) => !token || token.word === '' || JOINERS.has(token.word);
+
+/** Where the longest known name that starts at `from` and fills the rest of an item ends. */
+function knownNameEnd(tokens: readonly Token[], from: number, isName: IsName) {
+  for (let end = Math.min(tokens.length, from + MAX_NAME_WORDS); end > from; end--) {
+    const words = wordsOf(tokens.slice(from, end));
+    const isBoundary = endsItem(tokens[end]) || tokens[end]?.value !== undefined;
+    if (isBoundary && !words.includes('') && isName(words)) return end;
+  }
+  return undefined;
+}
+
+function nameOf(tokens: readonly Token[]) {
+  const words = wordsOf(tokens);
+  const excluded = words.findIndex((word) => EXCLUDERS.has(word));
+  return (excluded > 0 ? words.slice(0, excluded) : words).join(' ').replace(CLOSERS, '');
+}
+
+/** A weight after the name is the total; a count after it, as in "eggs x2", multiplies. */
+function combined(before: Amount, after: Amount): Amount {
+  const isTotal = after.measures.some(({ unit }) => isExact(unit));
+  return {
+    measures: isTotal ? after.measures : [...before.measures, ...after.measures],
+    size: before.size ?? after.size,
+  };
+}
+
+/** Cuts a sentence into foods with their amounts, keeping names such as "fish and chips" whole. */
+export function splitPhrase(text: string, language: Language, isName: IsName): PhrasePart[] {
+  const tokens = tokenize(text, language);
+  const numberWords = numberWordsOf(language);
+  const nameEndAt = (index: number) => knownNameEnd(tokens, index, isName);
+  const amountAt = (index: number) =>
+    readAmount(tokens, index, numberWords, (at) => nameEndAt(at) !== undefined);
+
+  function startsAmount(index: number) {
+    const { word = '', value } = tokens[index] ?? {};
+    if (value !== undefined || (word === 'x' && tokens[index + 1]?.value !== undefined)) return true;
+    // "a" is too common inside names to start a new item, and a size only trails in Spanish.
+    return (
+      (numberWords.get(word)?.value ?? 1) !== 1 ||
+      word === 'one' ||
+      (SIZES.has(word) && endsItem(tokens[index + 1]))
+    );
+  }
+
+  function unknownNameEnd(from: number) {
+    let end = from;
+    while (!endsItem(tokens[end]) && (end === from || !startsAmount(end))) end++;
+    return end;
+  }
+
+  function readItem(from: number) {
+    let first = from;
+    while (OPENERS.has(tokens[first]?.word ?? '') && nameEndAt(first) === undefined) first++;
+    const before = amountAt(first);
+    let nameStart = before.end;
+    // "a can" or "wedges" alone: the last word read as a unit was the food.
+    if (
+      endsItem(tokens[nameStart]) &&
+      nameStart > first &&
+      !isExact(UNITS.get(tokens[nameStart - 1]?.word ?? ''))
+    ) {
+      if (tokens[nameStart - 1]?.value === undefined) nameStart--;
+    }
+    const nameEnd = nameEndAt(nameStart) ?? unknownNameEnd(nameStart);
+    const after = amountAt(nameEnd);
+    // An amount between two names goes with the one that has none yet.
+    const trails = before.amount.measures.length === 0 || endsItem(tokens[after.end]);
+    const end = trails ? after.end : nameEnd;
+    const amount = trails ? combined(before.amount, after.amount) : before.amount;
+    return { first, end, name: nameOf(tokens.slice(nameStart, nameEnd)), amount };
+  }
+
+  const parts: PhrasePart[] = [];
+  for (let index = 0; index < tokens.length;) {
+    const { first, end, name, amount } = readItem(index);
+    const typed = end > first ? text.slice(tokens[first]?.start, tokens[end - 1]?.end) : '';
+    const previous = parts.at(-1);
+    // "rice, 200 g"
+    if (typed && !name && previous) {
+      parts[parts.length - 1] = {
+        ...previous,
+        text: `${previous.text}, ${typed}`,
+        amount: combined(previous.amount, amount),
+      };
+    } else if (typed) parts.push({ text: typed, name, amount });
+    index = Math.max(end, index + 1);
+  }
+  return parts;
+}
