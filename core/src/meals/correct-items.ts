@@ -11,11 +11,15 @@ export const replaceItem = (items: readonly MealItem[], id: string, replacements
   items.flatMap((item) => (item.id === id ? replacements : item));
 
 /** Another food in the same place, still tied to what the server said was there. */
-export const inPlaceOf = (item: MealItem, other: MealItem): MealItem => ({
+const inPlaceOf = (item: MealItem, other: MealItem): MealItem => ({
   ...asEdited(other),
   id: item.id,
   estimate: item.estimate,
 });
+
+/** The food was wrong, not the amount. */
+export const swappedFor = (item: MealItem, other: MealItem) =>
+  inPlaceOf(item, item.grams && other.grams ? withGrams(other, item.grams) : other);
 
 function candidatesOf({ estimate }: MealItem, recognized: readonly RecognizedItem[]): Candidate[] {
   const origin = recognized.find(({ name, grams }) => name === estimate?.name && grams === estimate.grams);
@@ -28,8 +32,7 @@ export function alternativesOf(item: MealItem, recognized: readonly RecognizedIt
   const isAsGuessed = candidates.some(({ name, grams }) => name === item.name && grams === item.grams);
   return candidates
     .filter(({ name }) => name !== item.name)
-    .map((candidate) => inPlaceOf(item, itemFromCandidate(candidate, item.id)))
-    .map((other) => (isAsGuessed || !item.grams ? other : withGrams(other, item.grams)));
+    .map((candidate) => (isAsGuessed ? inPlaceOf : swappedFor)(item, itemFromCandidate(candidate, item.id)));
 }
 
 export const isWeighed = (item: MealItem) => item.grams !== undefined && (!!item.per100g || !item.totals);
