@@ -39,7 +39,6 @@ export type Entry = FoodEntry | DrinkEntry | WeighIn | SkippedEntry;
 /** An entry and its place in the file, counted from 1. */
 export type Placed<T = Entry> = T & { row: number };
 
-export const KJ_PER_KCAL = 4.184;
 const MAX_KCAL = 30_000;
 const MAX_DAILY_WATER_ML = 20_000;
 

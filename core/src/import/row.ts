@@ -1,5 +1,5 @@
 import type { NutrientKey, Nutrients } from '../nutrition/nutrients.ts';
-import { KJ_PER_KCAL } from './entry.ts';
+import { KJ_PER_KCAL } from '../logging/quick-add.ts';
 import { isUnknown } from './numbers.ts';
 
 /** The names that each nutrient's column has in any of the exports. */

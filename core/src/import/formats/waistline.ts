@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { KJ_PER_KCAL } from '../../logging/quick-add.ts';
 import { scaleNutrients } from '../../nutrition/nutrients.ts';
 import { gramsOf, labelledWeight } from '../amounts.ts';
 import { readDate } from '../dates.ts';
-import { dayTotal, type Entry, foodEntry, KJ_PER_KCAL, skipped, weighIn } from '../entry.ts';
+import { dayTotal, type Entry, foodEntry, skipped, weighIn } from '../entry.ts';
 import { hasAny, isDailySummary, type Layout } from '../layout.ts';
 import { looseNumber, looseText } from './json-records.ts';
 
