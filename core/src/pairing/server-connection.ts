@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { isPrivateHost } from './private-address.ts';
 
 /** The messages are keys, which the app words in the user's language. */
-export type ConnectionProblem = 'invalidAddress' | 'needsHttps' | 'invalidToken';
-const problem = (key: ConnectionProblem) => key;
+const PROBLEMS = ['invalidAddress', 'needsHttps', 'invalidToken'] as const;
+const problem = (key: (typeof PROBLEMS)[number]) => key;
 
 function parseUrl(text: string) {
   try {
@@ -50,3 +50,7 @@ export const serverConnectionSchema = z.object({
     .optional(),
 });
 export type ServerConnection = z.infer<typeof serverConnectionSchema>;
+
+/** The problem behind a message of these schemas; a value that is not even text counts as a bad address. */
+export const problemOf = (message: string | undefined) =>
+  PROBLEMS.find((key) => key === message) ?? 'invalidAddress';

@@ -26,7 +26,7 @@ export async function pairingInstructions(connection: ServerConnection) {
   return [
     'To pair a phone, scan this with its camera and confirm the address in the app:',
     await drawQrCode(toPairingLink(connection), { type: 'terminal', small: true, errorCorrectionLevel: 'L' }),
-    'Or type them under Settings > Server:',
+    'Or type them under Settings > Recognition server:',
     `  Address  ${connection.url}`,
     ...(connection.token ? [`  Token    ${connection.token}`] : []),
   ].join('\n');

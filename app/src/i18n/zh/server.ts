@@ -1,1 +1,49 @@
-export { server } from '../en/server';
+import type { server as english } from '../en/server';
+
+export const server: typeof english = {
+  title: '识别服务器',
+  address: '地址',
+  token: '访问令牌',
+  tokenPlaceholder: '仅在服务器设有令牌时填写',
+  showToken: '显示令牌',
+  hideToken: '隐藏令牌',
+  test: '测试连接',
+  testing: '正在测试连接…',
+  saved: '服务器已保存',
+  forget: '移除此服务器',
+  forgotten: '服务器已移除',
+  noneTitle: '还没有服务器',
+  noneMessage: '照片由你选择的服务器识别。日记的其他功能无需服务器。',
+  pairTitle: '用二维码配对',
+  pairMessage: '在电脑上用这条命令启动服务器，然后扫描它显示的二维码。',
+  scan: '扫描二维码',
+  problems: {
+    invalidAddress: '请输入类似 192.168.1.20:8787 或 food.example.org 的地址',
+    needsHttps: '本地网络以外的地址必须以 https:// 开头，以便加密传输照片',
+    invalidToken: '令牌只能包含英文字母、数字和标点，不能有空格',
+  },
+  outcomes: {
+    connected: { title: '已连接', message: '服务器已可以识别你的照片。' },
+    starting: { title: '服务器正在启动', message: '正在加载模型，请一分钟后再试。' },
+    busy: { title: '服务器繁忙', message: '请求过多，请一分钟后再试。' },
+    needsToken: { title: '令牌缺失或有误', message: '请重新扫描服务器的二维码，或输入二维码下方的令牌。' },
+    refused: { title: '服务器拒绝此地址', message: '请使用它启动时显示的地址。' },
+    notOurs: { title: '这不是识别服务器', message: '此地址上是其他服务。请检查地址和端口。' },
+    unreachable: { title: '没有响应', message: '请确认服务器正在运行，且本设备与它在同一网络中。' },
+  },
+  otherOrigin:
+    '只有当本页面的服务器在 OTHER_SERVERS 中列出另一台服务器，且对方在 ALLOWED_ORIGINS 中列出本页面时，浏览器才能连接它。',
+  pair: {
+    title: '与服务器配对',
+    question: '把你的餐食照片发送到这里？',
+    check: '请仅在这是你自己运行或信任的服务器地址时继续。',
+    local: '在你的本地网络中',
+    internet: '在互联网上，已加密',
+    replaces: (address) => `这将替换 ${address}。`,
+    confirm: '配对',
+    anyway: '仍然保存',
+    done: '已配对，服务器已可以识别你的照片。',
+    invalid: '此配对码无法使用',
+    byHand: '输入地址',
+  },
+};
