@@ -1,3 +1,4 @@
+import { once } from '../logging/once.ts';
 import { normalizeName } from '../text/normalize.ts';
 
 export const DISH_MATCH_THRESHOLD = 0.6;
@@ -8,22 +9,12 @@ export interface Composition {
   items: readonly { name: string }[];
 }
 
-/** Records are never changed in place, so what is worked out for one holds for as long as it lives. */
-function oncePerRecord(compute: (record: Composition) => Set<string>) {
-  const known = new WeakMap<Composition, Set<string>>();
-  return (record: Composition) => {
-    const value = known.get(record) ?? compute(record);
-    known.set(record, value);
-    return value;
-  };
-}
-
-export const itemNamesOf = oncePerRecord(
-  ({ items }) => new Set(items.map(({ name }) => normalizeName(name))),
+export const itemNamesOf = once(
+  ({ items }: Composition) => new Set(items.map(({ name }) => normalizeName(name))),
 );
 
 /** Pairs of neighbouring letters forgive plurals, typos and word order, and need no spaces between words. */
-const letterPairsOf = oncePerRecord(({ name = '' }) => {
+const letterPairsOf = once(({ name = '' }: Composition) => {
   const text = ` ${normalizeName(name) || name} `;
   return new Set(Array.from({ length: text.length - 1 }, (_, index) => text.slice(index, index + 2)));
 });

@@ -1,3 +1,4 @@
+import { once } from '../logging/once.ts';
 import type { Dish } from './dish.ts';
 import {
   type Composition,
@@ -13,12 +14,7 @@ export interface DishMatch {
   score: number;
 }
 
-const indexes = new WeakMap<readonly Dish[], Map<string, Dish[]>>();
-
-function dishesByItemName(dishes: readonly Dish[]) {
-  const known = indexes.get(dishes);
-  if (known) return known;
-
+const dishesByItemName = once((dishes: readonly Dish[]) => {
   const index = new Map<string, Dish[]>();
   for (const dish of dishes) {
     for (const name of itemNamesOf(dish)) {
@@ -27,9 +23,8 @@ function dishesByItemName(dishes: readonly Dish[]) {
       else index.set(name, [dish]);
     }
   }
-  indexes.set(dishes, index);
   return index;
-}
+});
 
 /**
  * The dishes worth offering for a meal, best first. Even an equal name cannot reach the threshold alone, so

@@ -1,0 +1,107 @@
+import type { SavedFood } from '@tracker/core/foods/saved-food';
+import {
+  customFood,
+  type CustomFoodFields,
+  customFoodFields,
+  customFoodSchema,
+  doubtEnergy,
+  type EnergyDoubt,
+} from '@tracker/core/logging/custom-food';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useLocale, useMessages } from '../../i18n/locale';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Loading } from '../../ui/empty-state';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { CustomFoodInputs } from './custom-food-inputs';
+import { useOwnFoodEditor } from './own-foods';
+import { useEditedFood } from './use-edited-food';
+import { useFields } from './use-fields';
+
+export function CustomFoodScreen({ route: { params } }: ScreenProps<'CustomFood'>) {
+  const t = useMessages().logging.customFood;
+  const { foodRef, food } = useEditedFood(params?.foodRef);
+  if (food === undefined) {
+    return (
+      <Screen kind="modal" title={t.editTitle}>
+        <Loading />
+      </Screen>
+    );
+  }
+  return <CustomFoodForm {...params} foodRef={foodRef} food={food ?? undefined} />;
+}
+
+interface CustomFoodFormProps {
+  foodRef: string;
+  food?: SavedFood;
+  name?: string;
+  replyTo?: string;
+}
+
+function CustomFoodForm({ foodRef, food, name = '', replyTo }: CustomFoodFormProps) {
+  const { common, logging: t } = useMessages();
+  const initial: CustomFoodFields = food ? customFoodFields(food) : { name, drink: false, basis: 'per100' };
+  const form = useFields(customFoodSchema, initial);
+  const editor = useOwnFoodEditor({ hasChanges: form.hasChanges, replyTo });
+  const [questioned, setQuestioned] = useState(false);
+  const doubt = doubtEnergy(form.values);
+
+  const store = (fields: CustomFoodFields) => editor.save(customFood(fields, foodRef, food));
+  const save = () => {
+    setQuestioned(doubt !== undefined);
+    return form.submit((fields) => (doubt ? undefined : store(fields)));
+  };
+
+  const question = questioned && doubt && (
+    <EnergyQuestion
+      typed={form.values.kcal}
+      doubt={doubt}
+      onUse={(kcal) => form.set({ kcal })}
+      onKeep={form.checked && (() => form.submit(store))}
+    />
+  );
+
+  return (
+    <Screen
+      kind="modal"
+      title={food ? t.customFood.editTitle : t.myFoods.newFood}
+      footer={question || <Button label={common.save} onPress={save} />}
+    >
+      <CustomFoodInputs form={form} />
+      {food && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t.customFood.delete}
+          onPress={() => editor.remove(food)}
+        />
+      )}
+      {editor.guard}
+    </Screen>
+  );
+}
+
+interface EnergyQuestionProps {
+  typed: number | undefined;
+  doubt: EnergyDoubt;
+  onUse: (kcal: number) => void;
+  /** Absent when the typed energy is impossible, and not just odd. */
+  onKeep?: () => unknown;
+}
+
+function EnergyQuestion({ typed, doubt, onUse, onKeep }: EnergyQuestionProps) {
+  const { messages, format } = useLocale();
+  const t = messages.logging.customFood;
+  const meant = format.kcal(doubt.kcal);
+  return (
+    <Notice tone="caution" message={t.doubts[doubt.cause](meant)}>
+      <Row wrap>
+        <Button compact label={t.use(meant)} onPress={() => onUse(doubt.kcal)} />
+        {onKeep && <Button compact variant="plain" label={t.keep(format.kcal(typed))} onPress={onKeep} />}
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,39 @@
+import type { NutrientKey, Nutrients } from '@tracker/core/nutrition/nutrients';
+import { StyleSheet } from 'react-native';
+import { useMessages } from '../../i18n/locale';
+import { Row } from '../../ui/layout';
+import { NumberField } from '../../ui/number-field';
+
+export const MAIN_NUTRIENTS: NutrientKey[] = ['kcal', 'proteinG', 'fatG', 'carbsG'];
+
+const unitOf = (key: NutrientKey) => (key === 'kcal' ? 'kcal' : key === 'sodiumMg' ? 'mg' : 'g');
+
+interface NutrientInputsProps {
+  keys: readonly NutrientKey[];
+  values: Nutrients;
+  onChange: (change: Nutrients) => void;
+  errorOf: (key: NutrientKey) => string | undefined;
+  autoFocus?: boolean;
+}
+
+export function NutrientInputs({ keys, values, onChange, errorOf, autoFocus }: NutrientInputsProps) {
+  const t = useMessages().common;
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {keys.map((key, index) => (
+        <NumberField
+          key={key}
+          label={t.nutrient[key]}
+          unit={t.units[unitOf(key)]}
+          value={values[key]}
+          error={errorOf(key)}
+          autoFocus={autoFocus && index === 0}
+          onChange={(amount) => onChange({ [key]: amount })}
+          style={styles.field}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: '45%' } });
