@@ -13,6 +13,9 @@ export async function startEngine(
   settings: Settings,
   workerFile = new URL('worker.ts', import.meta.url),
 ): Promise<Engine> {
+  // onnxruntime otherwise stores a device id and reports its use to Microsoft. Native code sees only what
+  // the main thread sets, so this cannot be left to the worker.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
   const pool = await WorkerPool.start({
     workerFile,
     workerData: {
