@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Divider, Panel, Row, Stack } from './layout';
 import { Text } from './text';
@@ -81,7 +81,19 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       style={styles.toggle}
     />
   );
-  return <ListRow {...row} trailing={toggle} />;
+  return (
+    <Row>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={styles.main}
+        onPress={() => attempt(() => onChange(!value))}
+      >
+        <ListRow {...row} />
+      </Pressable>
+      {toggle}
+    </Row>
+  );
 }
 
 /** Rows with hairlines between them; `panel` puts them on a tinted ground. */
@@ -99,6 +111,6 @@ const styles = StyleSheet.create({
   main: { flex: 1, minWidth: 0 },
   content: { minHeight: 56, paddingVertical: space.sm },
   value: { maxWidth: '45%' },
-  toggle: { minHeight: 28 },
+  toggle: Platform.select({ web: { width: 48, height: 26 }, default: {} }),
   panel: { paddingVertical: 0, gap: 0 },
 });

@@ -6,6 +6,7 @@ import { weightEntrySchema } from '@tracker/core/body/weight-entry';
 import { toLocalDate } from '@tracker/core/time/local-time';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { z } from 'zod';
 import { logWeight } from '../../data/actions/log-weight';
 import { setTargets } from '../../data/actions/set-targets';
 import { useDiary, useSettings } from '../../data/diary-context';
@@ -44,7 +45,7 @@ function Calculator({ lastKg }: { lastKg?: number }) {
   const diary = useDiary();
   const attempt = useAttempt();
   const { profile, weightUnit } = useSettings();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm<z.infer<typeof formSchema>>({
     resolver,
     defaultValues: { sex: 'unstated', activity: 'light', aim: 'maintain', ...profile, kg: lastKg },
   });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { weightEntrySchema } from '@tracker/core/body/weight-entry';
+import { type WeightEntry, weightEntrySchema } from '@tracker/core/body/weight-entry';
 import { Controller, useForm } from 'react-hook-form';
 import { logWeight } from '../../data/actions/log-weight';
 import { useDiary } from '../../data/diary-context';
@@ -17,7 +17,7 @@ const resolver = zodResolver(weightEntrySchema.pick({ kg: true, localDate: true 
 export function WeightSheet({ lastKg, onClose }: { lastKg?: number; onClose: () => void }) {
   const t = useMessages();
   const diary = useDiary();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<Pick<WeightEntry, 'kg' | 'localDate'>>({
     resolver,
     defaultValues: { kg: lastKg, localDate: useToday() },
   });

@@ -84,7 +84,7 @@ interface ContainerSheetProps {
 function ContainerSheet({ container, onSave, onClose }: ContainerSheetProps) {
   const { common, settings } = useMessages();
   const t = settings.containers;
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: container });
+  const { control, handleSubmit } = useForm<Container>({ resolver, defaultValues: container });
   return (
     <Sheet title={container.name || t.add} onClose={onClose}>
       <Controller

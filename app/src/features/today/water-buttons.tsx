@@ -27,7 +27,7 @@ export function WaterButtons({ date }: { date?: string }) {
     <Touchable
       key={key}
       label={t.add(spoken)}
-      style={[styles.button, { backgroundColor: colors.raised }]}
+      style={[styles.button, { backgroundColor: colors.ground }]}
       onPress={() => attempt(() => logWater(volumeMl, { date }))}
     >
       <Text variant="strong" color="water" align="center" numberOfLines={1}>
@@ -45,7 +45,7 @@ export function WaterButtons({ date }: { date?: string }) {
         <IconButton
           icon={Ellipsis}
           color="water"
-          fill="raised"
+          fill="ground"
           label={t.custom}
           onPress={() => setAsksAmount(true)}
         />

@@ -1,1 +1,51 @@
-export { today } from '../en/today';
+import type { today as english } from '../en/today';
+
+export const today: typeof english = {
+  photo: 'Foto',
+  manual: 'Manuell',
+  left: 'kcal übrig',
+  over: 'kcal darüber',
+  emptyTitle: 'Heute noch keine Mahlzeit',
+  emptyMessage: 'Teller, Packung oder Getränk: Ein Foto genügt.',
+  emptyPastTitle: 'Keine Mahlzeit an diesem Tag',
+  emptyPastMessage: 'Was du hier einträgst, zählt zu diesem Tag.',
+  takePhoto: 'Foto aufnehmen',
+  addManually: 'Manuell eintragen',
+  addTo: (mealType) => `Zu ${mealType} hinzufügen`,
+  previousDay: 'Vorheriger Tag',
+  nextDay: 'Nächster Tag',
+  unnamed: 'Foto-Mahlzeit',
+  unfinished: 'Fotos von anderen Tagen',
+  status: {
+    draft: 'Entwurf, wird noch erkannt',
+    pending: 'Wird erkannt…',
+    recognized: 'Erkannt, zum Prüfen tippen',
+    failed: 'Nicht erkannt, zum Ergänzen tippen',
+  },
+  detail: {
+    title: 'Nährwerte',
+    partial: 'Mindestens: Bei einigen Lebensmitteln fehlt der Wert',
+    unknown: 'Für kein Lebensmittel bekannt',
+  },
+  calculator: {
+    title: 'Ziele, die zu dir passen',
+    detail: 'Optional, eine halbe Minute',
+    dismiss: 'Standardziele behalten',
+  },
+  water: {
+    title: 'Wasser',
+    add: (volume) => `${volume} eintragen`,
+    added: (volume) => `${volume} eingetragen`,
+    remove: (volume, time) => `${volume} um ${time} entfernen`,
+    removed: (volume) => `${volume} entfernt`,
+    custom: 'Andere Menge',
+    amount: 'Menge',
+    otherDrink: 'Anderes Getränk',
+    otherDrinkDetail: 'Milch, Kaffee oder Saft zählen als Kalorien und als Wasser',
+    drinks: 'Getränke',
+    noDrinks: 'Noch nichts getrunken. Tippe auf eine Menge, um sie einzutragen.',
+    met: 'Ziel erreicht',
+    onPace: 'Im Plan',
+    behind: (volume) => `${volume} im Rückstand`,
+  },
+};

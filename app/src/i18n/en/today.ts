@@ -4,7 +4,7 @@ export const today = {
   left: 'kcal left',
   over: 'kcal over',
   emptyTitle: 'No meals yet today',
-  emptyMessage: 'Photograph a plate or a package, or add it by hand.',
+  emptyMessage: 'A plate, a package or a drink: one photo is enough.',
   emptyPastTitle: 'No meals on this day',
   emptyPastMessage: 'What you add here goes to this day.',
   takePhoto: 'Take a photo',

@@ -1,1 +1,50 @@
-export { body } from '../en/body';
+import type { body as english } from '../en/body';
+
+export const body: typeof english = {
+  weight: {
+    title: 'Peso',
+    log: 'Registrar peso',
+    trend: 'Tendencia',
+    trendNote: 'La tendencia suaviza los altibajos diarios.',
+    entries: 'Pesajes',
+    more: 'Ver anteriores',
+    remove: (date) => `Quitar el peso del ${date}`,
+    removed: 'Peso quitado',
+    emptyTitle: 'Aún no hay pesajes',
+    emptyMessage: 'Pésate de vez en cuando para ver tu tendencia y cuánta energía gastas de verdad.',
+  },
+  energy: {
+    title: 'Energía que gastas',
+    perDay: (kcal) => `${kcal} al día`,
+    basis: (days, change) => `Según ${days} días registrados y un cambio de peso de ${change} por semana.`,
+    needs: (days, weighIns) =>
+      `Para estimarla hacen falta ${days} días completos y ${weighIns} pesajes, repartidos en al menos dos de las últimas cuatro semanas.`,
+    progress: (days, weighIns) => `Días registrados: ${days}. Pesajes: ${weighIns}.`,
+    apply: (kcal) => `Fijar mi objetivo en ${kcal}`,
+    matches: 'Tu objetivo ya se ajusta a esto.',
+  },
+  calculator: {
+    title: 'Calcular mis objetivos',
+    sex: 'Sexo',
+    sexes: { female: 'Mujer', male: 'Hombre', unstated: 'Sin indicar' },
+    age: 'Edad',
+    years: 'años',
+    height: 'Altura',
+    heightUnit: { kg: 'cm', lb: 'in' },
+    units: 'Unidades',
+    activity: 'Actividad',
+    activities: { sitting: 'Baja', light: 'Ligera', active: 'Activa', athlete: 'Intensa' },
+    activityDetail: {
+      sitting: 'Casi siempre sentado, poco ejercicio',
+      light: 'Paseos o ejercicio de 1 a 3 días por semana',
+      active: 'Ejercicio de 3 a 5 días por semana',
+      athlete: 'Ejercicio intenso o trabajo físico casi a diario',
+    },
+    aim: 'Meta',
+    aims: { lose: 'Bajar', maintain: 'Mantener', gain: 'Subir' },
+    result: 'Tus objetivos diarios',
+    noDeficit: 'Tu peso ya es bajo para tu altura, así que estos objetivos lo mantienen.',
+    caveat: 'Es una estimación para adultos sanos. En caso de embarazo o enfermedad, consulta a tu médico.',
+    use: 'Usar estos objetivos',
+  },
+};

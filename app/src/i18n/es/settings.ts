@@ -1,1 +1,61 @@
-export { settings } from '../en/settings';
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  goals: 'Objetivos',
+  preferences: 'Preferencias',
+  dataAndPrivacy: 'Datos y privacidad',
+  on: 'Sí',
+  off: 'No',
+  volumeUnit: 'Bebidas en',
+  weightUnit: 'Peso corporal en',
+  language: 'Idioma',
+  deviceLanguage: 'El del dispositivo',
+  yourData: 'Tus datos',
+  yourDataDetail: 'Exportar, copiar, restaurar o eliminar',
+  importing: 'Importar de otra app',
+  server: 'Servidor de reconocimiento',
+  openFoodFacts: 'Buscar códigos desconocidos',
+  openFoodFactsDetail: 'Envía el código de barras a Open Food Facts',
+  privacy:
+    'Sin cuenta y sin analítica. Tu diario se queda en este dispositivo. Cada foto pasa un momento por tu servidor de reconocimiento y no se guarda allí.',
+  credit: 'Datos de alimentos: USDA FoodData Central. Raciones ajustadas con Nutrition5k (CC BY 4.0).',
+  targets: {
+    title: 'Objetivos diarios',
+    fromToday: 'Los cambios valen desde hoy. Los días pasados conservan sus objetivos.',
+    macroEnergy: (kcal) => `Estos macros suman ${kcal}.`,
+    calculate: 'Calcular mis objetivos',
+    saved: 'Objetivos guardados',
+  },
+  reminders: {
+    title: 'Recordatorios de agua',
+    enable: 'Recordarme que beba',
+    interval: 'Cada',
+    minutes: 'min',
+    from: 'Desde',
+    until: 'Hasta',
+    skip: 'Omitir si voy bien',
+    skipDetail: 'Sin recordatorios mientras sigas el ritmo de tu objetivo',
+    tooLong: 'El intervalo es mayor que el tiempo entre Desde y Hasta.',
+    paceNote: 'Este horario también fija la marca de ritmo en la barra de agua.',
+    deniedTitle: 'Las notificaciones no están permitidas',
+    denied:
+      'Los recordatorios seguirán desactivados hasta que permitas las notificaciones de esta app en los ajustes del sistema.',
+    deniedWeb:
+      'Los recordatorios seguirán desactivados hasta que permitas las notificaciones de este sitio en el navegador.',
+    openSettings: 'Abrir ajustes',
+    webNote: 'El navegador solo puede avisarte mientras la app esté abierta en una pestaña o ventana.',
+    notificationTitle: 'Hora de beber agua',
+    notificationBody: 'Un vaso ahora y sigues a buen ritmo.',
+  },
+  containers: {
+    title: 'Mis recipientes',
+    emptyTitle: 'Aún no hay recipientes',
+    emptyMessage: 'Añade tu botella o tu taza y regístrala desde Hoy con un toque.',
+    add: 'Añadir un recipiente',
+    placeholder: 'Botella del gimnasio',
+    nameNeeded: 'Escribe un nombre',
+    volume: 'Volumen',
+    remove: (name) => `Quitar ${name}`,
+    removed: (name) => `Se quitó ${name}`,
+  },
+};

@@ -1,1 +1,51 @@
-export { today } from '../en/today';
+import type { today as english } from '../en/today';
+
+export const today: typeof english = {
+  photo: 'Foto',
+  manual: 'Manual',
+  left: 'kcal restantes',
+  over: 'kcal de más',
+  emptyTitle: 'Aún no hay comidas hoy',
+  emptyMessage: 'Un plato, un envase o una bebida: basta una foto.',
+  emptyPastTitle: 'No hay comidas este día',
+  emptyPastMessage: 'Lo que añadas aquí irá a este día.',
+  takePhoto: 'Hacer una foto',
+  addManually: 'Añadir a mano',
+  addTo: (mealType) => `Añadir a ${mealType}`,
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  unnamed: 'Comida con foto',
+  unfinished: 'Fotos de otros días',
+  status: {
+    draft: 'Borrador, por reconocer',
+    pending: 'Reconociendo…',
+    recognized: 'Reconocida, toca para revisar',
+    failed: 'Sin reconocer, toca para terminar',
+  },
+  detail: {
+    title: 'Detalle nutricional',
+    partial: 'Como mínimo: falta el dato en algunos alimentos',
+    unknown: 'Ningún alimento tiene este dato',
+  },
+  calculator: {
+    title: 'Objetivos a tu medida',
+    detail: 'Opcional, medio minuto',
+    dismiss: 'Mantener los objetivos estándar',
+  },
+  water: {
+    title: 'Agua',
+    add: (volume) => `Añadir ${volume}`,
+    added: (volume) => `Añadidos ${volume}`,
+    remove: (volume, time) => `Quitar ${volume} de las ${time}`,
+    removed: (volume) => `Quitados ${volume}`,
+    custom: 'Otra cantidad',
+    amount: 'Cantidad',
+    otherDrink: 'Otra bebida',
+    otherDrinkDetail: 'La leche, el café o el zumo cuentan como calorías y como agua',
+    drinks: 'Bebidas',
+    noDrinks: 'Aún no has bebido nada. Toca una cantidad para registrarla.',
+    met: 'Objetivo cumplido',
+    onPace: 'A buen ritmo',
+    behind: (volume) => `${volume} por debajo del ritmo`,
+  },
+};

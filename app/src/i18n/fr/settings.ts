@@ -1,1 +1,61 @@
-export { settings } from '../en/settings';
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  goals: 'Objectifs',
+  preferences: 'Préférences',
+  dataAndPrivacy: 'Données et vie privée',
+  on: 'Oui',
+  off: 'Non',
+  volumeUnit: 'Boissons en',
+  weightUnit: 'Poids en',
+  language: 'Langue',
+  deviceLanguage: 'Celle de l’appareil',
+  yourData: 'Vos données',
+  yourDataDetail: 'Exporter, sauvegarder, restaurer ou supprimer',
+  importing: 'Importer d’une autre app',
+  server: 'Serveur de reconnaissance',
+  openFoodFacts: 'Chercher les codes inconnus',
+  openFoodFactsDetail: 'Envoie le code-barres à Open Food Facts',
+  privacy:
+    'Ni compte ni mesure d’audience. Votre journal reste sur cet appareil. Une photo passe un instant par votre serveur de reconnaissance, qui ne la conserve pas.',
+  credit: 'Données alimentaires : USDA FoodData Central. Portions ajustées sur Nutrition5k (CC BY 4.0).',
+  targets: {
+    title: 'Objectifs quotidiens',
+    fromToday: 'Les changements valent dès aujourd’hui. Les jours passés gardent leurs objectifs.',
+    macroEnergy: (kcal) => `Ces macros totalisent ${kcal}.`,
+    calculate: 'Calculer mes objectifs',
+    saved: 'Objectifs enregistrés',
+  },
+  reminders: {
+    title: 'Rappels pour boire',
+    enable: 'Me rappeler de boire',
+    interval: 'Toutes les',
+    minutes: 'min',
+    from: 'De',
+    until: 'À',
+    skip: 'Ignorer si je suis à jour',
+    skipDetail: 'Aucun rappel tant que vous suivez le rythme de votre objectif',
+    tooLong: 'L’intervalle dépasse la plage horaire.',
+    paceNote: 'Cette plage fixe aussi le repère de rythme sur la barre d’eau.',
+    deniedTitle: 'Les notifications ne sont pas autorisées',
+    denied:
+      'Les rappels restent désactivés tant que les notifications de cette app ne sont pas autorisées dans les réglages du système.',
+    deniedWeb:
+      'Les rappels restent désactivés tant que les notifications de ce site ne sont pas autorisées dans le navigateur.',
+    openSettings: 'Ouvrir les réglages',
+    webNote: 'Un navigateur ne peut vous prévenir que si l’app est ouverte dans un onglet ou une fenêtre.',
+    notificationTitle: 'C’est l’heure de boire',
+    notificationBody: 'Un verre maintenant et vous gardez le rythme.',
+  },
+  containers: {
+    title: 'Mes contenants',
+    emptyTitle: 'Aucun contenant',
+    emptyMessage: 'Ajoutez votre gourde ou votre tasse, puis notez-la d’un geste depuis Aujourd’hui.',
+    add: 'Ajouter un contenant',
+    placeholder: 'Gourde de sport',
+    nameNeeded: 'Saisissez un nom',
+    volume: 'Volume',
+    remove: (name) => `Retirer ${name}`,
+    removed: (name) => `Retiré : ${name}`,
+  },
+};

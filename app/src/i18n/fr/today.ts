@@ -1,1 +1,51 @@
-export { today } from '../en/today';
+import type { today as english } from '../en/today';
+
+export const today: typeof english = {
+  photo: 'Photo',
+  manual: 'Manuel',
+  left: 'kcal restantes',
+  over: 'kcal en plus',
+  emptyTitle: 'Aucun repas aujourd’hui',
+  emptyMessage: 'Assiette, emballage ou boisson : une photo suffit.',
+  emptyPastTitle: 'Aucun repas ce jour-là',
+  emptyPastMessage: 'Ce que vous ajoutez ici compte pour ce jour.',
+  takePhoto: 'Prendre une photo',
+  addManually: 'Saisir à la main',
+  addTo: (mealType) => `Ajouter à : ${mealType}`,
+  previousDay: 'Jour précédent',
+  nextDay: 'Jour suivant',
+  unnamed: 'Repas en photo',
+  unfinished: 'Photos d’autres jours',
+  status: {
+    draft: 'Brouillon, à reconnaître',
+    pending: 'Reconnaissance…',
+    recognized: 'Reconnu, touchez pour vérifier',
+    failed: 'Non reconnu, touchez pour terminer',
+  },
+  detail: {
+    title: 'Détail nutritionnel',
+    partial: 'Au moins : la valeur manque pour certains aliments',
+    unknown: 'Valeur inconnue pour tous les aliments',
+  },
+  calculator: {
+    title: 'Des objectifs sur mesure',
+    detail: 'Facultatif, trente secondes',
+    dismiss: 'Garder les objectifs standard',
+  },
+  water: {
+    title: 'Eau',
+    add: (volume) => `Ajouter ${volume}`,
+    added: (volume) => `${volume} ajoutés`,
+    remove: (volume, time) => `Retirer ${volume} à ${time}`,
+    removed: (volume) => `${volume} retirés`,
+    custom: 'Autre quantité',
+    amount: 'Quantité',
+    otherDrink: 'Autre boisson',
+    otherDrinkDetail: 'Lait, café ou jus comptent en calories et en eau',
+    drinks: 'Boissons',
+    noDrinks: 'Rien de bu pour l’instant. Touchez une quantité pour l’ajouter.',
+    met: 'Objectif atteint',
+    onPace: 'Dans le rythme',
+    behind: (volume) => `${volume} de retard`,
+  },
+};

@@ -1,1 +1,50 @@
-export { body } from '../en/body';
+import type { body as english } from '../en/body';
+
+export const body: typeof english = {
+  weight: {
+    title: '体重',
+    log: '记录体重',
+    trend: '趋势',
+    trendNote: '趋势会平滑每天的波动。',
+    entries: '称重记录',
+    more: '显示更早',
+    remove: (date) => `移除 ${date} 的体重`,
+    removed: '已移除体重',
+    emptyTitle: '还没有称重记录',
+    emptyMessage: '不时称一下体重，就能看到趋势和你的实际能量消耗。',
+  },
+  energy: {
+    title: '你的能量消耗',
+    perDay: (kcal) => `每天 ${kcal}`,
+    basis: (days, change) => `根据 ${days} 天的记录和每周 ${change} 的体重变化。`,
+    needs: (days, weighIns) =>
+      `估算需要 ${days} 天完整记录和 ${weighIns} 次称重，且在最近四周内跨度至少两周。`,
+    progress: (days, weighIns) => `目前已记录 ${days} 天，称重 ${weighIns} 次。`,
+    apply: (kcal) => `将目标设为 ${kcal}`,
+    matches: '你的目标已与此相符。',
+  },
+  calculator: {
+    title: '计算我的目标',
+    sex: '性别',
+    sexes: { female: '女', male: '男', unstated: '不透露' },
+    age: '年龄',
+    years: '岁',
+    height: '身高',
+    heightUnit: { kg: '厘米', lb: '英寸' },
+    units: '单位',
+    activity: '活动量',
+    activities: { sitting: '很少', light: '轻度', active: '中度', athlete: '高强度' },
+    activityDetail: {
+      sitting: '以久坐为主，很少运动',
+      light: '散步，或每周运动 1 到 3 天',
+      active: '每周运动 3 到 5 天',
+      athlete: '几乎每天高强度运动或体力劳动',
+    },
+    aim: '目的',
+    aims: { lose: '减重', maintain: '保持', gain: '增重' },
+    result: '你的每日目标',
+    noDeficit: '相对于身高，你的体重已经偏低，因此这些目标用于保持体重。',
+    caveat: '此估算适用于健康成年人。如已怀孕或患有疾病，请咨询医生。',
+    use: '使用这些目标',
+  },
+};
