@@ -51,6 +51,8 @@ function installPackages(env) {
 const node = findNode();
 const env = {
   ...process.env,
+  // onnxruntime reports usage to its makers unless told not to.
+  ORT_DISABLE_TELEMETRY: '1',
   PATH: [dirname(node), join(root, 'node_modules', '.bin'), process.env.PATH].join(delimiter),
 };
 installPackages(env);

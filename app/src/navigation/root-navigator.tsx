@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { DishesScreen } from '../features/dishes/dishes-screen';
 import { HistoryScreen } from '../features/history/history-screen';
@@ -11,7 +12,7 @@ import { allScreens } from './screens/all';
 import { TabBar } from './tab-bar';
 
 // On by default on phones. On the web it takes hidden tabs out of the keyboard's path.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Root = createNativeStackNavigator<RootParams>();

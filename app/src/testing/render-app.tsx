@@ -6,6 +6,7 @@ import { DiaryProvider } from '../data/diary-provider';
 import { createFixedRecognitionService } from '../data/recognition/testing/fixed-recognition-service';
 import { openTestDiary } from '../data/testing/open-test-diary';
 import { DiaryGate } from '../features/backup/diary-gate';
+import { hideToast } from '../ui/toast-store';
 
 interface Options {
   /** Opened with `openTestDiary` and filled by the test; an empty one otherwise. */
@@ -22,6 +23,7 @@ export async function renderApp({
   recognition = createFixedRecognitionService(),
 }: Options = {}) {
   const opened = diary ?? (await openTestDiary());
+  hideToast();
   await render(
     <DiaryProvider open={async () => opened} Gate={DiaryGate}>
       <AppRoot
