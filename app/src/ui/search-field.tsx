@@ -6,7 +6,7 @@ import { IconButton } from './button';
 import { TextField, type TextFieldProps } from './text-field';
 import { space } from './theme';
 
-const MAX_QUERY_LENGTH = 500;
+const MAX_QUERY_LENGTH = 2000;
 
 type SearchFieldProps = TextFieldProps & { value: string; onChangeText: (text: string) => void };
 

@@ -46,7 +46,7 @@ export function knownFood(food: Food, { foods, library }: Omit<Pantry, 'dishes'>
 function readPhrase(query: string, pantry: Pantry) {
   const parts = pantry.library?.parsePhrase(query, ownFoods(pantry.foods)) ?? [];
   const isPhrase = parts.length > 1 || parts.some((part) => part.stated);
-  return isPhrase && parts.some((part) => part.food) ? parts : [];
+  return isPhrase && parts.some((part) => part.food ?? part.alternatives[0]) ? parts : [];
 }
 
 const hasEveryWord = ({ found }: Match<unknown>) => found === 1;
@@ -69,7 +69,7 @@ function findSavedFoods(query: string, { foods }: Pantry, bestReference: Food | 
 export function findFoods(query: string, pantry: Pantry) {
   const quickAdd = readQuickAdd(query);
   const phrase = quickAdd ? [] : readPhrase(query, pantry);
-  const isName = !quickAdd && !phrase.some((part) => part.stated);
+  const isName = !quickAdd && !phrase.some((part) => part.stated && part.food);
   const reference = (isName && pantry.library?.search(query, LIMITS.reference)) || [];
   const own = findSavedFoods(query, pantry, reference[0]);
   const dishes = dishIndex(realDishes(pantry.dishes)).match(query, LIMITS.dishes).filter(hasEveryWord);
@@ -77,6 +77,7 @@ export function findFoods(query: string, pantry: Pantry) {
   return {
     quickAdd,
     phrase,
+    isName,
     dishes: dishes.map(({ item }) => item),
     own: own.map(known),
     reference: reference.filter((food) => !own.some(({ foodRef }) => foodRef === food.foodRef)).map(known),

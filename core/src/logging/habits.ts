@@ -62,3 +62,11 @@ export function inOrderOf<T>(
   const byId = new Map(records.map((record) => [idOf(record), record]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
+
+/** The ids of the dishes and foods in these meals, or in those of one type. */
+export const alreadyEaten = (meals: readonly Meal[], mealType?: MealType) =>
+  new Set(
+    meals
+      .filter((meal) => !mealType || meal.mealType === mealType)
+      .flatMap((meal) => [meal.dishId, ...meal.items.map((item) => item.foodRef)]),
+  );

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Food } from '../foods/food.ts';
 import type { SavedFood } from '../foods/saved-food.ts';
-import { mealItemSchema, nameSchema } from '../meals/meal-item.ts';
+import { MAX_NAME_LENGTH, mealItemSchema } from '../meals/meal-item.ts';
+import { nameOfItems } from '../meals/meal-name.ts';
 import { per100gSchema, scaleNutrients, sumNutrients } from '../nutrition/nutrients.ts';
 import { itemNutrients, type Portion } from '../nutrition/totals.ts';
 import { SERVING, withinPer100g } from './custom-food.ts';
@@ -12,7 +13,8 @@ export const SERVINGS = { min: 1, max: 200 };
 export type RecipeProblem = 'needs-weight' | 'too-light';
 
 const fieldsSchema = z.object({
-  name: nameSchema,
+  /** Left empty, the main ingredients name it. */
+  name: z.string().trim().max(MAX_NAME_LENGTH),
   items: z.array(mealItemSchema).min(1),
   /** Left empty, it is the weight of the ingredients. */
   cookedGrams: z.number().min(COOKED_GRAMS.min).max(COOKED_GRAMS.max).optional(),
@@ -43,7 +45,7 @@ export function recipeFood(fields: RecipeFields, foodRef: string): Food & Pick<S
   const { name, items, servings, cookedGrams = rawGrams(items) ?? COOKED_GRAMS.min } = fields;
   return {
     foodRef,
-    name,
+    name: name || nameOfItems(items),
     per100g: withinPer100g(per100gOf(items, cookedGrams)),
     portions: [{ label: SERVING, grams: cookedGrams / servings }],
     recipe: { items, cookedGrams, servings },

@@ -48,6 +48,7 @@ export function CustomFoodInputs({ form }: { form: Form<CustomFoodFields> }) {
       />
       <NumberField
         label={t.serving}
+        placeholder={values.basis === 'per100' ? logging.optional : undefined}
         unit={unit}
         value={values.serving}
         onChange={(serving) => set({ serving })}

@@ -38,7 +38,12 @@ export function FinderView({
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const { findings, view, plate } = finder;
   const choose = onPickOne ?? finder.choose;
-  const picking = { choose, has: finder.has, toggle: onPickOne ? undefined : finder.toggle };
+  const picking = { choose, has: finder.has, toggle: onPickOne ? undefined : toggle };
+
+  function toggle(entry: PlateEntry) {
+    finder.toggle(entry);
+    if (findings) field.current?.focus();
+  }
 
   function submit() {
     const [best] = findings ? sectionsFound(findings, drinks) : [];
@@ -54,7 +59,7 @@ export function FinderView({
         <SearchField
           ref={field}
           label={t.field}
-          placeholder={t.placeholder}
+          placeholder={plate.length > 0 ? t.another : t.placeholder}
           autoFocus={!drinks}
           submitBehavior="submit"
           value={finder.query}

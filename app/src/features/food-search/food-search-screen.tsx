@@ -2,6 +2,7 @@ import type { PlateEntry } from '@tracker/core/logging/plate';
 import { suggestedName } from '@tracker/core/logging/plate-meal';
 import { MAX_NAME_LENGTH } from '@tracker/core/meals/meal-item';
 import { mealTypeAt, mealTypeSchema } from '@tracker/core/meals/meal-time';
+import { mealTotals } from '@tracker/core/nutrition/totals';
 import { localDateSchema, timestampOn } from '@tracker/core/time/local-time';
 import { useState } from 'react';
 import { logPlate } from '../../data/actions/log-food';
@@ -30,10 +31,13 @@ export function FoodSearchScreen({ route: { params }, navigation }: ScreenProps<
 
   async function save(entries: PlateEntry[]) {
     const name = typedName.trim() || suggestedName(entries, finder.pantry.dishes);
-    const { undo } = await logPlate(diary, entries, { mealId, name, date, mealType });
+    const { result: meal, undo } = await logPlate(diary, entries, { mealId, name, date, mealType });
     // A drink or a bare number leaves nothing to go over.
     const isDone = drinks || entries.every((entry) => entry.kind === 'calories');
-    confirmLogged(t.logged(name), isDone ? undo : undefined);
+    confirmLogged(
+      t.logged(meal.dishId ? name : format.kcal(mealTotals(meal.items).kcal)),
+      isDone ? undo : undefined,
+    );
     return () => (isDone ? navigation.goBack() : navigation.replace('MealEditor', { mealId }));
   }
 

@@ -1,18 +1,19 @@
 import { type Findings, knownFood } from '@tracker/core/logging/find-foods';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/locale';
-import { Button } from '../../ui/button';
-import { Chip, ChipRow } from '../../ui/chip';
-import { Stack } from '../../ui/layout';
+import { Button, IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { Row, Stack } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { space } from '../../ui/theme';
 import type { Finder } from './use-finder';
 import { useFoodDetail } from './use-food-detail';
 
-const SHOWN_ALTERNATIVES = 3;
-
-/** What a typed or dictated meal was taken to mean, with each food one tap from its neighbours. */
+/** What a typed or dictated meal was taken to mean. Each food opens to the others it could have been. */
 export function PhrasePanel({ finder, phrase }: { finder: Finder; phrase: Findings['phrase'] }) {
   const t = useMessages().logging.search;
   return (
@@ -22,7 +23,9 @@ export function PhrasePanel({ finder, phrase }: { finder: Finder; phrase: Findin
           <PhrasePart key={index} finder={finder} part={part} />
         ))}
       </List>
-      <Button compact variant="secondary" label={t.addAll} onPress={() => finder.takeTyped().review()} />
+      {phrase.some((part) => part.food) && (
+        <Button compact variant="secondary" label={t.addAll} onPress={() => finder.takeTyped().review()} />
+      )}
     </Stack>
   );
 }
@@ -30,35 +33,44 @@ export function PhrasePanel({ finder, phrase }: { finder: Finder; phrase: Findin
 function PhrasePart({ finder, part }: { finder: Finder; part: Findings['phrase'][number] }) {
   const t = useMessages().logging.search;
   const detailOf = useFoodDetail();
+  const [open, setOpen] = useState(false);
   const [understood, food] = [part.food, finder.foodOf(part)];
   if (!understood || !food)
-    return <ListRow icon={CircleAlert} color="caution" title={part.text} detail={t.notFound} />;
+    return <ListRow icon={CircleAlert} color="caution" title={part.text} detail={t.notUnderstood} />;
 
-  const others = [understood, ...part.alternatives]
-    .filter(({ foodRef }) => foodRef !== food.foodRef)
-    .slice(0, SHOWN_ALTERNATIVES);
+  const others = [understood, ...part.alternatives].filter(({ foodRef }) => foodRef !== food.foodRef);
   return (
     <Stack>
       <ListRow
         title={food.name}
         detail={detailOf(knownFood(food, finder.pantry), part.stated ? part.grams : undefined)}
+        trailing={
+          others.length > 0 && (
+            <IconButton
+              icon={open ? ChevronUp : ChevronDown}
+              color="muted"
+              label={t.otherThan(food.name)}
+              onPress={() => setOpen(!open)}
+            />
+          )
+        }
       />
-      {others.length > 0 && (
-        <Stack style={styles.others}>
-          <ChipRow>
-            {others.map((other) => (
-              <Chip
-                key={other.foodRef}
-                label={other.name}
-                spokenLabel={t.useInstead(other.name, food.name)}
-                onPress={() => finder.swap(understood, other)}
-              />
-            ))}
-          </ChipRow>
-        </Stack>
+      {open && (
+        <Row wrap style={styles.others}>
+          {others.map((other) => (
+            <Chip
+              key={other.foodRef}
+              label={other.name}
+              onPress={() => {
+                finder.swap(understood, other);
+                setOpen(false);
+              }}
+            />
+          ))}
+        </Row>
       )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ others: { marginTop: -space.xs, marginBottom: space.sm } });
+const styles = StyleSheet.create({ others: { rowGap: 0, marginBottom: space.sm } });

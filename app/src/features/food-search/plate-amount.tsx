@@ -40,7 +40,6 @@ export function FoodAmount(props: AmountProps<FoodEntry>) {
     : [];
   const portions = [...food.portions, ...glasses];
   const countIn = (each: HouseholdPortion) => countOf(gramsOf(entry, entry.amount || 0), each);
-  const isCounted = (each: HouseholdPortion) => each.label === portion?.label && each.grams === portion.grams;
 
   return (
     <Stack gap="xs">
@@ -60,7 +59,6 @@ export function FoodAmount(props: AmountProps<FoodEntry>) {
             <Chip
               key={index}
               label={`${counted(1, each.label)} · ${measure(food, each.grams)}`}
-              selected={isCounted(each) && Number.isInteger(2 * countIn(each))}
               onPress={() => onChange({ ...entry, portion: each, amount: amountOf(entry, each.grams) })}
             />
           ))}

@@ -1,3 +1,4 @@
+import { sortedBy } from '@tracker/core/dishes/find-dishes';
 import { knownFood } from '@tracker/core/logging/find-foods';
 import { itemsOf, type PlateEntry } from '@tracker/core/logging/plate';
 import { nameOfEntry } from '@tracker/core/logging/plate-meal';
@@ -23,11 +24,12 @@ interface PlateListProps {
   onNext: () => void;
 }
 
-/** Newest first, so that the amount being asked for is never under the keyboard. */
+/** The food just chosen comes first, so that the amount being asked for is never under the keyboard. */
 export function PlateList({ finder, onNext }: PlateListProps) {
+  const entries = sortedBy(finder.plate, ({ key }) => Number(key === finder.focusKey));
   return (
     <List>
-      {[...finder.plate].reverse().map((entry) => (
+      {entries.map((entry) => (
         <PlateRow key={entry.key} entry={entry} finder={finder} onNext={onNext} />
       ))}
     </List>

@@ -43,7 +43,8 @@ export function QuickAddSheet({ typed, label, onDone, onClose }: QuickAddSheetPr
         errorOf={errorOf}
       />
       <TextField
-        label={t.name}
+        label={common.name}
+        placeholder={logging.optional}
         value={form.values.name}
         onChangeText={(name) => form.set({ name })}
         maxLength={MAX_NAME_LENGTH}

@@ -11,6 +11,7 @@ import {
 } from '@tracker/core/logging/recipe';
 import { usualGrams } from '@tracker/core/meals/item-from';
 import { canSaveItems, MAX_NAME_LENGTH } from '@tracker/core/meals/meal-item';
+import { nameOfItems } from '@tracker/core/meals/meal-name';
 import { itemNutrients } from '@tracker/core/nutrition/totals';
 import Trash from 'lucide-react-native/icons/trash';
 import { useLocale, useMessages } from '../../i18n/locale';
@@ -67,7 +68,7 @@ function RecipeForm({ foodRef, food, replyTo }: { foodRef: string; food?: SavedF
         value={name}
         onChangeText={(name) => form.set({ name })}
         maxLength={MAX_NAME_LENGTH}
-        error={form.problemOf('name') && t.nameNeeded}
+        placeholder={nameOfItems(items)}
       />
       <Section title={t.recipe.ingredients}>
         <ItemList items={items} onChange={(items) => form.set({ items })} pickFoods={pickFoods} />
@@ -125,8 +126,7 @@ function YieldInputs({ form: { values, set, problemOf } }: { form: Form<TypedRec
 
 function OneServing({ recipe }: { recipe: TypedRecipe }) {
   const { messages: t, format } = useLocale();
-  // The figures do not wait for a name.
-  const checked = recipeSchema.safeParse({ ...recipe, name: '?' }).data;
+  const checked = recipeSchema.safeParse(recipe).data;
   if (!checked) return null;
   const food = recipeFood(checked, '');
   const grams = usualGrams(food);

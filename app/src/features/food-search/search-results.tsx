@@ -28,9 +28,8 @@ export function SearchResults({ finder, findings, drinks, picking, onQuickAdd }:
   const { messages, format, volumeUnit } = useLocale();
   const t = messages.logging;
   const { createFood } = useOwnFoodRoutes();
-  const { quickAdd, phrase } = findings;
+  const { quickAdd, phrase, isName } = findings;
   const sections = sectionsFound(findings, drinks);
-  const isName = !quickAdd && !phrase.some((part) => part.stated);
   const name = finder.query.trim().slice(0, MAX_NAME_LENGTH);
   const create = () =>
     void createFood(name).then((food) => food && picking.choose(foodEntry(food, volumeUnit)));

@@ -85,4 +85,6 @@ function CopyDaySheet({ title, meals, toDate, onClose }: DayToCopy & { onClose: 
   );
 }
 
-const styles = StyleSheet.create({ button: { flexShrink: 1, marginRight: -space.lg } });
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, marginRight: -space.lg, marginVertical: -space.xs },
+});

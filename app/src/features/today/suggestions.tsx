@@ -1,13 +1,14 @@
 import type { Dish } from '@tracker/core/dishes/dish';
 import { startingGrams } from '@tracker/core/logging/plate';
 import { mealTotals } from '@tracker/core/nutrition/totals';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { useLocale, useMessages } from '../../i18n/locale';
 import { useAmountText } from '../../i18n/use-amount-text';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
-import { Row, Section, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { PhotoTile } from '../../ui/photo-tile';
 import { Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
@@ -23,16 +24,22 @@ export function Suggestions({ date }: { date: string }) {
   const t = useMessages().logging;
   const attempt = useAttempt();
   const { measure } = useAmountText();
-  const { dishes, foods, addDish, addFood } = useSuggestions(date);
+  const { dishes, foods, eaten, addDish, addFood } = useSuggestions(date);
   const dayToCopy = useDayToCopy(date);
   if (dishes.length === 0 && foods.length === 0 && !dayToCopy) return null;
 
   return (
-    <Section title={t.suggestions.title} aside={dayToCopy && <CopyDayButton {...dayToCopy} />}>
+    <Stack gap="xs">
+      <Row justify="space-between">
+        <Text variant="heading" level={2} style={styles.title}>
+          {t.suggestions.title}
+        </Text>
+        {dayToCopy && <CopyDayButton {...dayToCopy} />}
+      </Row>
       {dishes.length > 0 && (
         <ChipRow>
           {dishes.slice(0, SHOWN.dishes).map((dish) => (
-            <UsualMeal key={dish.id} dish={dish} onPress={() => addDish(dish)} />
+            <UsualMeal key={dish.id} dish={dish} logged={eaten.has(dish.id)} onPress={() => addDish(dish)} />
           ))}
         </ChipRow>
       )}
@@ -43,7 +50,7 @@ export function Suggestions({ date }: { date: string }) {
             return (
               <Chip
                 key={food.foodRef}
-                icon={Plus}
+                icon={eaten.has(food.foodRef) ? Check : Plus}
                 label={label}
                 spokenLabel={t.log(label)}
                 onPress={() => attempt(() => addFood(food))}
@@ -52,11 +59,11 @@ export function Suggestions({ date }: { date: string }) {
           })}
         </ChipRow>
       )}
-    </Section>
+    </Stack>
   );
 }
 
-function UsualMeal({ dish, onPress }: { dish: Dish; onPress: () => Promise<void> }) {
+function UsualMeal({ dish, logged, onPress }: { dish: Dish; logged: boolean; onPress: () => Promise<void> }) {
   const { messages: t, format } = useLocale();
   const colors = useColors();
   const { run } = useAction(onPress);
@@ -68,22 +75,23 @@ function UsualMeal({ dish, onPress }: { dish: Dish; onPress: () => Promise<void>
       style={[styles.meal, { borderColor: colors.line }]}
     >
       <Row>
-        <PhotoTile photoPath={dish.photoPath} mealType={dish.mealTypes[0]} size={56} />
+        <PhotoTile photoPath={dish.photoPath} mealType={dish.mealTypes[0]} size={44} />
         <Stack style={styles.words}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={1}>
             {dish.name}
           </Text>
           <Text variant="caption" color="muted">
             {kcal}
           </Text>
         </Stack>
-        <Icon glyph={Plus} color="action" />
+        <Icon glyph={logged ? Check : Plus} color="action" />
       </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  meal: { padding: 6, paddingRight: space.md, borderRadius: radius.lg, borderWidth: 1 },
-  words: { maxWidth: 144 },
+  meal: { padding: space.xs, paddingRight: space.md, borderRadius: radius.md, borderWidth: 1 },
+  title: { flexShrink: 1 },
+  words: { maxWidth: 168 },
 });
