@@ -18,8 +18,8 @@ const BEVERAGE_GROUP = '1400';
 const OTHER_DRINK =
   /^(milk|soymilk|kefir|eggnog|silk)\b|^[^,]*(juice|nectar|smoothie)\b(?! bars)|coconut water/i;
 const NOT_READY_TO_DRINK =
-  /\b(powder|dry|dried|undiluted|mix|concentrate|syrup|condensed|evaporated|yogurt|creamer|lemon juice|lime juice)\b/i;
-const MADE_UP = /\b(prepared with|diluted with|from concentrate)\b/i;
+  /\b(powder|instant|dry|dried|dessert bar|frozen, milk|cereal|undiluted|mix|concentrate|syrup|condensed|evaporated|yogurt|creamer|lemon juice|lime juice)\b/i;
+const MADE_UP = /\b(prepared with|prepared$|wine|diluted with|from concentrate)\b/i;
 const ML_PER_UNIT: [RegExp, number][] = [
   [/^fl oz/, 29.57],
   [/^cup/, 236.6],

@@ -13,6 +13,12 @@ export interface NamedFood extends Searchable {
   food: Food;
 }
 
+const MIN_QUALITY = 0.45;
+
+/** Unknown words may surround a whole name ("homemade lasagna"), but never complete half of one. */
+export const isConvincing = ({ found, coverage, quality }: Match<Food>) =>
+  found === 1 ? quality >= MIN_QUALITY : coverage === 1 && quality > 0.9;
+
 const keyOf = (name: string) => splitWords(name.replaceAll('&', ' and ')).map(stemOf).join(' ');
 
 /** `others` are searched as well, but nobody would say their names word for word. */

@@ -1,8 +1,9 @@
 import { MIN_GRAMS } from '../meals/meal-item.ts';
 import type { Language } from '../settings/language.ts';
-import type { CatalogueFood } from './catalogue-food.ts';
+import { normalizeName } from '../text/normalize.ts';
+import type { CatalogueFood, FoodCategory } from './catalogue-food.ts';
 import type { Food } from './food.ts';
-import { type FoodFinder, type NamedFood, createFoodFinder } from './food-finder.ts';
+import { type FoodFinder, type NamedFood, createFoodFinder, isConvincing } from './food-finder.ts';
 import type { LocalNames } from './local-names.ts';
 import { type PhraseItem, parsePhrase } from './phrase/parse-phrase.ts';
 import { localPortionLabel } from './portion-words.ts';
@@ -16,6 +17,8 @@ export interface WeighedFood {
 /** The reference foods, named in one language. */
 export interface FoodLibrary {
   search(query: string, limit: number): Food[];
+  /** The food that a name most likely means, if any fits well. */
+  identify(name: string): Food | undefined;
   find(foodRef: string): Food | undefined;
   /** That much of a composed dish as its ingredients; empty for any other food. */
   partsOf(foodRef: string, grams: number): WeighedFood[];
@@ -34,7 +37,25 @@ export interface FoodSources {
 
 /** A plain everyday food outranks a table row even on a worse match. The small steps only break near ties. */
 const BOOST = { own: 1.45, everyday: 1.2, staple: 0.15, generic: 0.03, brandOrBabyFood: -0.3 };
+const SPARE_RESULTS = 5;
 const BRAND_OR_BABY_FOOD = /[A-Z]{4}|^(Baby|Infant|Toddler)/;
+
+/** What people add to a name without meaning another food. The catalogue's meat, fish and grains are cooked. */
+const USUAL_STATES: Partial<Record<FoodCategory, string>> = {
+  fruit: 'fresh raw',
+  vegetable: 'fresh raw cooked boiled steamed',
+  legume: 'cooked boiled',
+  grain: 'plain cooked boiled steamed',
+  meat: 'cooked grilled baked roasted',
+  seafood: 'cooked grilled baked steamed',
+  nut: 'raw roasted',
+};
+
+/** USDA's two tables and the catalogue can each have a "Beer". */
+function firstOfEachName(foods: Food[]) {
+  const names = foods.map(({ name }) => normalizeName(name));
+  return foods.filter((_, index) => names.indexOf(names[index] ?? '') === index);
+}
 
 function localised(
   { foodRef, name, per100g, portions, gramsPerMl }: Food,
@@ -56,7 +77,8 @@ function namedEveryday(entry: CatalogueFood, sources: FoodSources): NamedFood {
     BOOST.everyday +
     (STAPLES.includes(entry.foodRef) ? BOOST.staple : 0) +
     (entry.family === entry.foodRef ? BOOST.generic : 0);
-  return { food: localised(entry, sources), name, synonyms, boost };
+  const keywords = `${entry.family} ${entry.category} ${USUAL_STATES[entry.category] ?? ''}`;
+  return { food: localised(entry, sources), name, synonyms, keywords, boost };
 }
 
 const namedRow = (food: Food): NamedFood => ({
@@ -103,7 +125,16 @@ export function createFoodLibrary(sources: FoodSources): FoodLibrary {
   return {
     find,
     partsOf,
-    search: (query, limit) => finder.match(query, limit).map(({ item }) => shown(item)),
+    identify: (name) =>
+      finder
+        .match(name, SPARE_RESULTS)
+        .filter(isConvincing)
+        .map(({ item }) => shown(item))[0],
+    search: (query, limit) =>
+      firstOfEachName(finder.match(query, limit + SPARE_RESULTS).map(({ item }) => shown(item))).slice(
+        0,
+        limit,
+      ),
     parsePhrase: (text, ownFoods) =>
       parsePhrase(text, language, ownFoods ? [finderOfOwn(ownFoods), finder] : [finder]),
     staples: () => STAPLES.flatMap((foodRef) => find(foodRef) ?? []),

@@ -1,24 +1,18 @@
+import { type Term, type TermScore, bestPossibleScore, scoreTerm } from './search-score.ts';
 import { splitWords, withoutLinkingWords } from './search-words.ts';
-import { WHOLE_WORD, createVocabulary } from './vocabulary.ts';
+import { createVocabulary } from './vocabulary.ts';
 
 export interface Searchable {
   name: string;
   synonyms?: readonly string[];
+  /** Words that a query may add to the name, as "cheese" to "Cheddar". */
+  keywords?: string;
   /** Added to the score, on whose scale a perfect match is about 4. */
   boost?: number;
 }
 
-export interface Match<T> {
+export interface Match<T> extends TermScore {
   item: T;
-  score: number;
-  /** The query is the whole name or synonym, give or take plurals and word order. */
-  exact: boolean;
-  /** The share of the query's words that were found. */
-  found: number;
-  /** The share of the name's words that the query gave. */
-  coverage: number;
-  /** Averaged over the words found: 1 for whole words, less for beginnings and typos. */
-  quality: number;
 }
 
 export interface SearchIndex<T> {
@@ -26,14 +20,7 @@ export interface SearchIndex<T> {
   match(query: string, limit: number): Match<T>[];
 }
 
-/** A name or a synonym. */
-interface Term {
-  itemId: number;
-  wordIds: number[];
-  bias: number;
-}
-
-const WEIGHT = { quality: 2, coverage: 1, exact: 0.6, firstWord: 0.25, sameOrder: 0.05, synonym: -0.2 };
+const SYNONYM_BIAS = -0.2;
 const MAX_QUERY_WORDS = 12;
 const MAX_QUERY_LENGTH = 200;
 
@@ -42,20 +29,25 @@ function buildTerms<T>(items: readonly T[], describe: (item: T) => Searchable) {
   const wordIdOf = new Map<string, number>();
   const termsWithWord: number[][] = [];
 
-  function add(text: string, itemId: number, bias: number) {
-    const wordIds = withoutLinkingWords(splitWords(text)).map((word) => {
-      let wordId = wordIdOf.get(word);
-      if (wordId === undefined) wordIdOf.set(word, (wordId = termsWithWord.push([]) - 1));
-      termsWithWord[wordId]?.push(terms.length);
-      return wordId;
-    });
-    terms.push({ itemId, wordIds, bias });
+  function idOf(word: string) {
+    let wordId = wordIdOf.get(word);
+    if (wordId === undefined) wordIdOf.set(word, (wordId = termsWithWord.push([]) - 1));
+    termsWithWord[wordId]?.push(terms.length);
+    return wordId;
+  }
+
+  function add(text: string, keywords: readonly string[], itemId: number, bias: number) {
+    const wordIds = withoutLinkingWords(splitWords(text)).map(idOf);
+    const { length } = wordIds;
+    for (const keyword of keywords) wordIds.push(idOf(keyword));
+    terms.push({ itemId, wordIds, length, bias });
   }
 
   items.forEach((item, itemId) => {
-    const { name, synonyms = [], boost = 0 } = describe(item);
-    add(name, itemId, boost);
-    for (const synonym of synonyms) add(synonym, itemId, boost + WEIGHT.synonym);
+    const { name, synonyms = [], keywords, boost = 0 } = describe(item);
+    const words = keywords ? splitWords(keywords) : [];
+    add(name, words, itemId, boost);
+    for (const synonym of synonyms) add(synonym, words, itemId, boost + SYNONYM_BIAS);
   });
   return { terms, wordIdOf, termsWithWord };
 }
@@ -78,38 +70,6 @@ function readingsOf(query: string, isKnown: (word: string) => boolean): string[]
   return readings.filter((reading) => reading.length > 0);
 }
 
-/** `qualities` holds, for each word of the query, how well it matches each known word. */
-function scoreTerm({ wordIds, bias }: Term, qualities: readonly Float64Array[]) {
-  let [found, total, lowest, used, previous, inOrder] = [0, 0, 1, 0, -1, true];
-  for (const qualityOf of qualities) {
-    let [best, place] = [0, 0];
-    for (let index = 0; index < wordIds.length; index++) {
-      const quality = used & (1 << index) ? 0 : (qualityOf[wordIds[index] ?? 0] ?? 0);
-      if (quality > best) {
-        best = quality;
-        place = index;
-      }
-    }
-    lowest = Math.min(lowest, best);
-    if (best === 0) continue;
-    found++;
-    total += best;
-    used |= 1 << place;
-    inOrder &&= place > previous;
-    previous = place;
-  }
-  const coverage = found / wordIds.length;
-  const exact = coverage === 1 && lowest >= WHOLE_WORD;
-  const score =
-    bias +
-    (WEIGHT.quality * total) / qualities.length +
-    WEIGHT.coverage * coverage +
-    (exact ? WEIGHT.exact : 0) +
-    (used & 1 ? WEIGHT.firstWord : 0) +
-    (inOrder ? WEIGHT.sameOrder : 0);
-  return { score, exact, coverage, found: found / qualities.length, quality: total / found };
-}
-
 /** Keeps the best `limit` items without sorting the thousands that a first letter matches. */
 function keepBest<T>(best: Match<T>[], match: Match<T>, limit: number) {
   const known = best.findIndex(({ item }) => item === match.item);
@@ -125,7 +85,7 @@ function keepBest<T>(best: Match<T>[], match: Match<T>, limit: number) {
 /** Search by name that forgives typos, accents, case, plurals and word order. Ties go to the earlier item. */
 export function createSearchIndex<T>(items: readonly T[], describe: (item: T) => Searchable): SearchIndex<T> {
   const { terms, wordIdOf, termsWithWord } = buildTerms(items, describe);
-  const matchWord = createVocabulary([...wordIdOf.keys()]);
+  const matchWord = createVocabulary([...wordIdOf.keys()], (wordId) => termsWithWord[wordId]?.length ?? 0);
 
   function lookUp(words: readonly string[]) {
     const wordsFound = new Uint8Array(terms.length);
@@ -148,12 +108,15 @@ export function createSearchIndex<T>(items: readonly T[], describe: (item: T) =>
     const best: Match<T>[] = [];
     for (const { wordsFound, qualities } of lookups) {
       const needed = minFound * qualities.length;
-      terms.forEach((term, termId) => {
-        if ((wordsFound[termId] ?? 0) < needed) return;
+      for (let termId = 0; termId < terms.length; termId++) {
+        if ((wordsFound[termId] ?? 0) < needed) continue;
+        const term = terms[termId] as Term;
+        const toBeat = best[limit - 1]?.score ?? -Infinity;
+        if (bestPossibleScore(term, qualities.length) <= toBeat) continue;
         const scored = scoreTerm(term, qualities);
-        if (scored.found < minFound || scored.score <= (best[limit - 1]?.score ?? -Infinity)) return;
-        keepBest(best, { item: items[term.itemId] as T, ...scored }, limit);
-      });
+        if (scored.found >= minFound && scored.score > toBeat)
+          keepBest(best, { item: items[term.itemId] as T, ...scored }, limit);
+      }
     }
     return best;
   }

@@ -6,6 +6,8 @@ const PREFIX = { floor: 0.6, byLength: 0.25 };
 const TYPO = 0.6;
 const SECOND_TYPO_OR_PREFIX = 0.45;
 const INSIDE_WORD = 0.35;
+/** A longer word that so few names use may itself be a slip or a rare spelling: USDA has "bluberries". */
+const RARE = { uses: 2, minLength: 7 };
 
 export interface WordMatch {
   wordId: number;
@@ -46,7 +48,7 @@ function typoQuality(typed: string, word: string, edits: number) {
 }
 
 /** Finds the known words that a typed word may mean. A word's id is its place in `words`. */
-export function createVocabulary(words: readonly string[]) {
+export function createVocabulary(words: readonly string[], usesOf: (wordId: number) => number) {
   const masks = Int32Array.from(words, letterMask);
 
   function spelledRight(typed: string): WordMatch[] {
@@ -83,10 +85,18 @@ export function createVocabulary(words: readonly string[]) {
     return matches;
   }
 
+  function isEstablished(typed: string, matches: readonly WordMatch[]) {
+    const uses = matches
+      .filter(({ wordId }) => [typed, `${typed}s`, typed.replace(/s$/, '')].includes(words[wordId] ?? ''))
+      .reduce((sum, { wordId }) => sum + usesOf(wordId), 0);
+    return uses > (typed.length < RARE.minLength ? 0 : RARE.uses);
+  }
+
   /** Best first. Typos are considered only for a word that is not known as it stands. */
   return function matchWord(typed: string): WordMatch[] {
     const matches = spelledRight(typed);
-    if (!matches.some(({ quality }) => quality >= WHOLE_WORD)) matches.push(...misspelled(typed));
+    const whole = matches.filter(({ quality }) => quality >= WHOLE_WORD);
+    if (!isEstablished(typed, whole)) matches.push(...misspelled(typed));
     return matches.sort((a, b) => b.quality - a.quality);
   };
 }

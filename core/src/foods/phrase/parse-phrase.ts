@@ -1,8 +1,7 @@
 import { MAX_GRAMS, MIN_GRAMS } from '../../meals/meal-item.ts';
 import type { Language } from '../../settings/language.ts';
 import type { Food } from '../food.ts';
-import type { FoodFinder } from '../food-finder.ts';
-import type { Match } from '../search-index.ts';
+import { type FoodFinder, isConvincing } from '../food-finder.ts';
 import { type PhrasePart, splitPhrase } from './split-phrase.ts';
 import { weigh } from './weigh.ts';
 
@@ -20,11 +19,6 @@ export interface PhraseItem {
 /** Far above a dictated day of meals. What lies beyond comes back as one item that was not understood. */
 export const MAX_PHRASE_LENGTH = 2000;
 const CANDIDATES = 5;
-const MIN_QUALITY = 0.45;
-
-/** Unknown words may surround a whole name ("homemade lasagna"), but never complete half of one. */
-const isConvincing = ({ found, coverage, quality }: Match<Food>) =>
-  found === 1 ? quality >= MIN_QUALITY : coverage === 1 && quality > 0.9;
 
 function toItem({ text, name, amount }: PhrasePart, finders: readonly FoodFinder[]): PhraseItem {
   const matches = finders

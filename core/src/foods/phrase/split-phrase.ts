@@ -2,7 +2,7 @@ import type { Language } from '../../settings/language.ts';
 import { type Amount, readAmount } from './amount.ts';
 import { numberWordsOf } from './number-words.ts';
 import { type Token, tokenize } from './tokens.ts';
-import { SIZES, UNITS } from './units.ts';
+import { SIZES } from './units.ts';
 import { isExact } from './weigh.ts';
 
 export interface PhrasePart {
@@ -16,14 +16,13 @@ export interface PhrasePart {
 export type IsName = (words: string[]) => boolean;
 
 const wordSet = (words: string) => new Set(words.split(' '));
-const JOINERS = wordSet('and with plus then also y con mas und mit sowie dazu et avec puis');
+const JOINERS = wordSet('and with on plus then also y con mas und mit sowie dazu auf et avec sur puis');
 const EXCLUDERS = wordSet('without sin ohne sans');
 /** What people say before the first food when they dictate. */
 const OPENERS = wordSet(
-  'i ve just had have ate drank for today breakfast lunch dinner some about around my me he comi comido bebi tome ' +
+  'i ve just had have ate drank breakfast lunch dinner some about around my me he comi comido bebi tome ' +
     'unos unas el la los las ich habe hatte etwas ca j ai mange bu du des le les l 我 吃 喝 了 早 午 晚 餐 今 天',
 );
-const CLOSERS = /\s(?:(?:for|at) (?:breakfast|lunch|dinner|a snack)|on the side|today|gegessen|getrunken)$/;
 const MAX_NAME_WORDS = 7;
 
 const wordsOf = (tokens: readonly Token[]) => tokens.map(({ word }) => word);
@@ -42,7 +41,7 @@ function knownNameEnd(tokens: readonly Token[], from: number, isName: IsName) {
 function nameOf(tokens: readonly Token[]) {
   const words = wordsOf(tokens);
   const excluded = words.findIndex((word) => EXCLUDERS.has(word));
-  return (excluded > 0 ? words.slice(0, excluded) : words).join(' ').replace(CLOSERS, '');
+  return (excluded > 0 ? words.slice(0, excluded) : words).join(' ');
 }
 
 /** A weight after the name is the total; a count after it, as in "eggs x2", multiplies. */
@@ -83,15 +82,7 @@ export function splitPhrase(text: string, language: Language, isName: IsName): P
     let first = from;
     while (OPENERS.has(tokens[first]?.word ?? '') && nameEndAt(first) === undefined) first++;
     const before = amountAt(first);
-    let nameStart = before.end;
-    // "a can" or "wedges" alone: the last word read as a unit was the food.
-    if (
-      endsItem(tokens[nameStart]) &&
-      nameStart > first &&
-      !isExact(UNITS.get(tokens[nameStart - 1]?.word ?? ''))
-    ) {
-      if (tokens[nameStart - 1]?.value === undefined) nameStart--;
-    }
+    const nameStart = before.end;
     const nameEnd = nameEndAt(nameStart) ?? unknownNameEnd(nameStart);
     const after = amountAt(nameEnd);
     // An amount between two names goes with the one that has none yet.
@@ -107,7 +98,7 @@ export function splitPhrase(text: string, language: Language, isName: IsName): P
     const typed = end > first ? text.slice(tokens[first]?.start, tokens[end - 1]?.end) : '';
     const previous = parts.at(-1);
     // "rice, 200 g"
-    if (typed && !name && previous) {
+    if (!name && previous?.amount.measures.length === 0 && amount.measures.length > 0) {
       parts[parts.length - 1] = {
         ...previous,
         text: `${previous.text}, ${typed}`,

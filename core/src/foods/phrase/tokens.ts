@@ -18,10 +18,12 @@ const CHINESE_UNITS = [...UNITS.keys()]
   .sort((a, b) => b.length - a.length)
   .join('|');
 const CHINESE_JOINERS = '还有|以及|和(?!牛)|加(?![州拿])|跟|配';
+const ASIDES = '(?:for|at) (?:breakfast|lunch|dinner|a snack)|on the side|on top|today|gegessen|getrunken';
 
 /** The first pattern that fits wins. A word is given where several spellings make one token. */
-const PATTERNS: [kind: 'number' | 'chinese' | 'text' | 'mark', pattern: string, word?: string][] = [
+const PATTERNS: [kind: 'number' | 'range' | 'chinese' | 'text' | 'mark', pattern: string, word?: string][] = [
   ['text', String.raw`\d+(?:[.,]\d+)?\s?%`],
+  ['range', String.raw`\d+\s?(?:[-–]|to|or)\s?\d+(?![\d/.,])`],
   ['number', String.raw`\d+\s?[/⁄]\s?\d+|[¼-¾⅐-⅞]|[\d０-９]+(?:[.,]\d+)*|(?<![\p{L}\d])\.\d+`],
   ['number', String.raw`\b(?:and a half|y medi[oa]|et demie?)(?!\p{L})`, '1/2'],
   // Without a unit after it, a numeral is part of a name, as in 三明治.
@@ -33,6 +35,8 @@ const PATTERNS: [kind: 'number' | 'chinese' | 'text' | 'mark', pattern: string, 
   ['text', String.raw`(?<=[\d零一二两三四五六七八九十百千半]\s?)(?:${CHINESE_UNITS})`],
   ['text', `&|${CHINESE_JOINERS}`, 'and'],
   ['text', '[×*]', 'x'],
+  ['text', String.raw`\beggs?(?=[ -]omelet)`, 'eggsworth'],
+  ['mark', String.raw`\b(?:${ASIDES})\b`, ''],
   ['text', String.raw`[\u3400-\u9fff]|(?:(?![\u3400-\u9fff])[\p{L}\p{M}])+`],
   ['mark', String.raw`[,;.+!\n，、；。]`, ''],
 ];
@@ -45,6 +49,8 @@ function numberOf(text: string, language: Language) {
   return parseDecimal(top, language === 'en' || language === 'zh' ? '.' : ',') ?? NaN;
 }
 
+const middleOf = (range: string) => range.split(/\D+/).reduce((sum, end) => sum + Number(end) / 2, 0);
+
 export function tokenize(text: string, language: Language): Token[] {
   return [...text.matchAll(TOKEN)].map((match) => {
     const [kind, , word] =
@@ -55,6 +61,7 @@ export function tokenize(text: string, language: Language): Token[] {
       end: match.index + match[0].length,
     };
     if (kind === 'number') return { ...token, value: numberOf(word ?? match[0], language) };
+    if (kind === 'range') return { ...token, value: middleOf(match[0]) };
     return kind === 'chinese' ? { ...token, value: chineseNumber(match[0]) } : token;
   });
 }

@@ -11,6 +11,8 @@ const SPELLINGS: [Unit, string][] = [
   [{ grams: 453.6 }, 'lb lbs pound pounds libra libras'],
   [{ grams: 500 }, 'pfund 斤'],
   [{ grams: 50 }, '两'],
+  // As in "3 egg omelette".
+  [{ grams: 61 }, 'eggsworth'],
   [{ ml: 1 }, 'ml mls cc milliliter milliliters millilitre millilitres mililitro mililitros 毫升'],
   [{ ml: 10 }, 'cl'],
   [{ ml: 100 }, 'dl'],
