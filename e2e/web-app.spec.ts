@@ -24,7 +24,7 @@ test.describe('with its service worker', () => {
     await button(page, 'Add 250 ml').click();
     await button(page, 'Photo').click();
     const chooser = page.waitForEvent('filechooser');
-    await button(page, /library/i).click();
+    await button(page, /library|choose a photo/i).click();
     await (await chooser).setFiles(photo('croissant.jpg'));
     await button(page, /^Save/).click();
     await page.waitForFunction(() => navigator.serviceWorker.controller);

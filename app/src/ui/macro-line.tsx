@@ -15,17 +15,22 @@ export function Dot({ color }: { color: ColorName }) {
   return <View style={[styles.dot, { backgroundColor: useColors()[color] }]} />;
 }
 
-/** Protein, fat and carbs on one line, with a dash for what is unknown. */
-export function MacroLine({ nutrients, digits = 1 }: { nutrients: Nutrients; digits?: number }) {
+/** Protein, fat and carbs in words, with a dash for what is unknown. */
+export function useMacroTexts(nutrients: Nutrients, digits: number) {
   const t = useMessages();
   const format = useFormat();
+  return MACROS.map(({ key }) => `${t.common.macroInitial[key]} ${format.grams(nutrients[key], digits)}`);
+}
+
+export function MacroLine({ nutrients, digits = 1 }: { nutrients: Nutrients; digits?: number }) {
+  const texts = useMacroTexts(nutrients, digits);
   return (
     <Row wrap style={styles.line}>
-      {MACROS.map(({ key, color }) => (
+      {MACROS.map(({ key, color }, index) => (
         <Row key={key} gap="xs">
           <Dot color={color} />
           <Text variant="caption" color="muted">
-            {t.common.macroInitial[key]} {format.grams(nutrients[key], digits)}
+            {texts[index]}
           </Text>
         </Row>
       ))}

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useToday } from '../../platform/clock';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
-import { MacroLine } from '../../ui/macro-line';
+import { MacroLine, useMacroTexts } from '../../ui/macro-line';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -24,9 +24,10 @@ export function DayRow({ date }: { date: string }) {
   const navigation = useAppNavigation();
   const today = useToday();
   const day = useLive(periodQuery(useDiary(), date));
+  const totals = dayTotals(day?.meals ?? [], day?.water ?? []);
+  const macros = useMacroTexts(totals.nutrients, 0);
   if (!day) return <View style={styles.row} />;
 
-  const totals = dayTotals(day.meals, day.water);
   const met = targetsMet(totals, targetsOn(date, day.goals));
   const nearby = { [today]: common.today, [shiftDate(today, -1)]: common.yesterday };
   const title =
@@ -34,7 +35,9 @@ export function DayRow({ date }: { date: string }) {
   const [kcal, water] = [format.kcal(totals.nutrients.kcal ?? 0), format.volume(totals.fluidMl)];
   return (
     <Touchable
-      label={[title, kcal, met.kcal && t.kcalMet, water, met.water && t.waterMet].filter(Boolean).join(', ')}
+      label={[title, kcal, ...macros, water, met.kcal && t.kcalMet, met.water && t.waterMet]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('Day', { date })}
       style={styles.row}
     >

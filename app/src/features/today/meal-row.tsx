@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat, useMessages } from '../../i18n/locale';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row, Stack } from '../../ui/layout';
-import { MacroLine } from '../../ui/macro-line';
+import { MacroLine, useMacroTexts } from '../../ui/macro-line';
 import { PhotoTile } from '../../ui/photo-tile';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
@@ -15,11 +15,12 @@ export function MealRow({ meal, when }: { meal: Meal; when: string }) {
   const navigation = useAppNavigation();
   const name = meal.name ?? t.today.unnamed;
   const totals = mealTotals(meal.items);
+  const macros = useMacroTexts(totals, 0);
   const kcal = meal.items.length > 0 ? format.kcal(totals.kcal) : undefined;
   const status = meal.status === 'confirmed' ? undefined : t.today.status[meal.status];
   return (
     <Touchable
-      label={[name, kcal, when, status].filter(Boolean).join(', ')}
+      label={[name, kcal, when, ...(status ? [status] : macros)].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate(status ? 'Review' : 'MealEditor', { mealId: meal.id })}
     >
       <Row gap="md">

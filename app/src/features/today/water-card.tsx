@@ -44,7 +44,7 @@ export function WaterCard({ date, isToday, drinks, fluidMl, targetMl }: WaterCar
   return (
     <Panel color="waterTint" style={styles.card}>
       <Touchable
-        label={[t.title, status, amount].filter(Boolean).join(', ')}
+        label={[t.title, amount, status].filter(Boolean).join(', ')}
         onPress={() => setShowsDrinks(true)}
       >
         <Row>
