@@ -22,9 +22,13 @@ function calendarDate(...parts: [year?: string, month?: string | number, day?: s
 }
 
 /** The date as written: a time or zone after it never moves the day. */
-export function readDate(text: string, isDayFirst = false): string | undefined {
-  const [, ...yearFirst] = YEAR_FIRST.exec(text) ?? [];
-  if (yearFirst[0]) return calendarDate(yearFirst[0], yearFirst[1], yearFirst[2]);
+export function readIsoDate(text: string): string | undefined {
+  const [, year, month, day] = YEAR_FIRST.exec(text) ?? [];
+  return year && calendarDate(year, month, day);
+}
+
+export function readDate(text: string, isDayFirst: boolean): string | undefined {
+  if (YEAR_FIRST.test(text)) return readIsoDate(text);
 
   const [, first, second, year] = YEAR_LAST.exec(text) ?? [];
   if (year) return isDayFirst ? calendarDate(year, second, first) : calendarDate(year, first, second);
@@ -38,7 +42,7 @@ export function readDate(text: string, isDayFirst = false): string | undefined {
     );
 
   return SERIAL.test(text)
-    ? readDate(new Date((parseInt(text) - SERIAL_OF_1970) * MS_PER_DAY).toISOString())
+    ? readIsoDate(new Date((parseInt(text) - SERIAL_OF_1970) * MS_PER_DAY).toISOString())
     : undefined;
 }
 

@@ -24,4 +24,5 @@ export const hasEnergy = (table: Table) => hasAny(table, ...NUTRIENT_COLUMNS.kca
 
 /** Totals for each day, as opposed to a table of meals, foods or workouts. */
 export const isDailySummary = (table: Table) =>
-  hasEnergy(table) && !hasAny(table, 'name', 'food', 'food name', 'item', 'meal', 'exercise', 'activity');
+  hasEnergy(table) &&
+  !hasAny(table, 'name', 'food', 'food name', 'item', 'amount', 'meal', 'exercise', 'activity');

@@ -19,15 +19,17 @@ export async function workbookTables(parts: Unzipped): Promise<Table[]> {
     throw new ImportError('farCell');
   // Handed compressed parts, the reader would inflate them without limit and in a Worker, which Hermes lacks.
   const stored = zipSync(parts, { level: 0 }).buffer;
-  const sheets = await readWorkbook(stored).catch(() => {
+  try {
+    const sheets = await readWorkbook(stored);
+    return sheets.flatMap(
+      ({ sheet, data }) =>
+        tableOf(
+          sheet,
+          data.map((cells) => cells.map(textOf)),
+          '.',
+        ) ?? [],
+    );
+  } catch {
     throw new ImportError('damagedZip');
-  });
-  return sheets.flatMap(
-    ({ sheet, data }) =>
-      tableOf(
-        sheet,
-        data.map((cells) => cells.map(textOf)),
-        '.',
-      ) ?? [],
-  );
+  }
 }

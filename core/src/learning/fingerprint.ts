@@ -15,13 +15,18 @@ export function directionOf(fingerprint: Fingerprint): Float32Array {
   const bytes = atob(fingerprint.vector);
   const vector = new Float32Array(bytes.length);
   for (let i = 0; i < bytes.length; i++) vector[i] = (bytes.charCodeAt(i) << 24) >> 24;
-  const length = Math.sqrt(dot(vector, vector)) || 1;
-  for (let i = 0; i < vector.length; i++) vector[i]! /= length;
-  directions.set(fingerprint, vector);
+  directions.set(fingerprint, toUnit(vector));
   return vector;
 }
 
-function dot(a: Float32Array, b: Float32Array) {
+/** Scales in place. */
+export function toUnit(vector: Float32Array) {
+  const length = Math.sqrt(dot(vector, vector)) || 1;
+  for (let i = 0; i < vector.length; i++) vector[i]! /= length;
+  return vector;
+}
+
+export function dot(a: Float32Array, b: Float32Array) {
   let sum = 0;
   for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
   return sum;

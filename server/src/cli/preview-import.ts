@@ -1,9 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { parseArgs } from 'node:util';
+import { isDeepStrictEqual, parseArgs } from 'node:util';
 import { MAX_FILE_BYTES, MAX_FILE_MB, openFile } from '@tracker/core/import/open-file';
 import { ImportError } from '@tracker/core/import/problems';
-import { CHOICES } from '@tracker/core/import/questions';
+import { type Answers, CHOICES } from '@tracker/core/import/questions';
 import { type DiaryExport, readExport } from '@tracker/core/import/read-export';
 import { isUnreadable, SKIP_REASONS, summarize } from '@tracker/core/import/summary';
 import { z } from 'zod';
@@ -20,7 +20,7 @@ const argumentsSchema = z.object({
   }),
 });
 
-function readArguments() {
+function readArguments(): { path: string; answers: Answers } {
   const options = { dates: { type: 'string' }, decimal: { type: 'string' } } as const;
   const { data } = argumentsSchema.safeParse(parseArgs({ options, allowPositionals: true }));
   if (!data) throw new Error(USAGE);
@@ -40,17 +40,23 @@ function reportUnreadable({ skipped }: DiaryExport) {
 async function preview() {
   const { path, answers } = readArguments();
   if ((await stat(path)).size > MAX_FILE_BYTES) throw new ImportError('tooLarge', MAX_FILE_MB);
-  const read = readExport(await openFile({ name: basename(path), bytes: await readFile(path) }), answers);
+  const sources = await openFile({ name: basename(path), bytes: await readFile(path) });
+  const read = readExport(sources, answers);
 
-  for (const { topic, example } of read.questions) {
-    if (topic === 'decimalMark' && !answers.decimalMark)
-      throw new Error(
-        `The number ${example} is ambiguous. Give the decimal mark: --decimal point or --decimal comma.`,
-      );
-    if (topic === 'dateOrder' && !answers.dateOrder)
-      console.error(
-        `${example} could be day or month first. The counts are the same either way; the app will ask.`,
-      );
+  for (const { topic, example } of read.questions.filter(({ topic }) => !answers[topic])) {
+    if (topic === 'decimalMark')
+      throw new Error(`The number ${example} is ambiguous. Add --decimal point or --decimal comma.`);
+    if (topic !== 'dateOrder') continue;
+    if (
+      !isDeepStrictEqual(
+        summarize(read),
+        summarize(readExport(sources, { ...answers, dateOrder: 'day-first' })),
+      )
+    )
+      throw new Error(`The date ${example} is ambiguous. Add --dates month-first or --dates day-first.`);
+    console.error(
+      `${example} could be day or month first. The counts are the same either way; the app will ask.`,
+    );
   }
   reportUnreadable(read);
   console.log(JSON.stringify(summarize(read)));

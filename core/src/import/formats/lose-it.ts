@@ -8,7 +8,9 @@ const foodLogs: Layout = {
   format: 'loseit',
   // The weekly export calls the meal `Type`. So does the exercise log, which has no macros.
   fits: (table) =>
-    hasAll(table, 'name', 'calories') && (hasAll(table, 'meal') || hasAll(table, 'type', 'fat g')),
+    hasAll(table, 'calories') &&
+    hasAny(table, 'name', 'deleted') &&
+    (hasAll(table, 'meal') || hasAll(table, 'type', 'fat g')),
   read(row) {
     const meal = row.text('meal', 'type');
     if (row.isDeleted()) return skipped('deleted');

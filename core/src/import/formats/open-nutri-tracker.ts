@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Nutrients, scaleNutrients } from '../../nutrition/nutrients.ts';
-import { readDate, readTime } from '../dates.ts';
+import { readIsoDate, readTime } from '../dates.ts';
 import { type Entry, foodEntry, skipped } from '../entry.ts';
 import { hasAll, type Layout } from '../layout.ts';
 import { looseNumber, looseText } from './json-records.ts';
@@ -33,7 +33,7 @@ function fromIntake(record: unknown): Entry {
   const { data } = intakeSchema.safeParse(record);
   if (!data) return skipped('incomplete');
   const { dateTime, amount, type, meal } = data;
-  const date = readDate(dateTime);
+  const date = readIsoDate(dateTime);
   if (!date) return skipped('date', dateTime);
   const per100g = {
     kcal: meal.nutriments.energyKcal100,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { KJ_PER_KCAL } from '../../logging/quick-add.ts';
 import { scaleNutrients } from '../../nutrition/nutrients.ts';
 import { gramsOf, labelledWeight } from '../amounts.ts';
-import { readDate } from '../dates.ts';
+import { readIsoDate } from '../dates.ts';
 import { dayTotal, type Entry, foodEntry, skipped, weighIn } from '../entry.ts';
 import { hasAny, isDailySummary, type Layout } from '../layout.ts';
 import { looseNumber, looseText } from './json-records.ts';
@@ -81,7 +81,7 @@ export function readWaistline(json: unknown): Entry[] | undefined {
 
   return data.diary.flatMap((day) => {
     // Midnight UTC stands for the local date, so it is not converted.
-    const date = day && readDate(day.dateTime);
+    const date = day && readIsoDate(day.dateTime);
     if (!date) return skipped('date', day?.dateTime);
     const entries = day.items.map((item) => {
       const food = item && (item.type === 'recipe' ? recipes : foods).get(item.id);
