@@ -1,4 +1,5 @@
-import { button, expect, openApp, openTab, photo, test } from './support/test';
+import { addPhoto, saveReview } from './support/photo-flow';
+import { button, expect, openApp, openTab, test } from './support/test';
 
 test('the first screen waits for neither CanvasKit nor the food table', async ({ page }) => {
   await page.route(/canvaskit|plot|food-table|catalogue|food-library/, () => {});
@@ -22,11 +23,8 @@ test.describe('with its service worker', () => {
     );
     await openApp(page);
     await button(page, 'Add 250 ml').click();
-    await button(page, 'Photo').click();
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, /library|choose a photo/i).click();
-    await (await chooser).setFiles(photo('croissant.jpg'));
-    await button(page, /^Save/).click();
+    await addPhoto(page);
+    await saveReview(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
 
     const devtools = await context.newCDPSession(page);

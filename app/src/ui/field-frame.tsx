@@ -9,6 +9,8 @@ export interface FieldProps {
   /** Keeps the label for screen readers only, where the surroundings already say what the field is. */
   hideLabel?: boolean;
   error?: string;
+  /** A doubt that does not stop a save. */
+  caution?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,12 +19,15 @@ export function FieldFrame({
   label,
   hideLabel,
   error,
+  caution,
   style,
   focused,
   children,
 }: FieldProps & { focused?: boolean; children: ReactNode }) {
   const colors = useColors();
-  const borderColor = error ? colors.danger : focused ? colors.action : colors.line;
+  const note = error ?? caution;
+  const tone = error ? 'danger' : 'caution';
+  const borderColor = colors[note ? tone : focused ? 'action' : 'line'];
   return (
     <Stack gap="xs" style={style}>
       {!hideLabel && (
@@ -31,9 +36,9 @@ export function FieldFrame({
         </Text>
       )}
       <View style={[styles.box, { backgroundColor: colors.raised, borderColor }]}>{children}</View>
-      {error && (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
+      {note && (
+        <Text variant="caption" color={tone} role={error ? 'alert' : undefined}>
+          {note}
         </Text>
       )}
     </Stack>

@@ -17,6 +17,7 @@ export function TextField({
   label,
   hideLabel,
   error,
+  caution,
   style,
   icon,
   unit,
@@ -28,7 +29,7 @@ export function TextField({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   return (
-    <FieldFrame {...{ label, hideLabel, error, style, focused }}>
+    <FieldFrame {...{ label, hideLabel, error, caution, style, focused }}>
       {icon && <Icon glyph={icon} color="muted" />}
       <TextInput
         aria-label={label}
