@@ -11,6 +11,11 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-quick-actions', () => ({
   setItems: jest.fn(async () => {}),
   addListener: jest.fn(() => ({ remove() {} })),

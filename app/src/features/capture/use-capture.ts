@@ -1,4 +1,5 @@
 import { toGtin } from '@tracker/core/barcodes/gtin';
+import { LABEL_HINT } from '@tracker/core/labels/label-hint';
 import { readPairingLink } from '@tracker/core/pairing/pairing-link';
 import { timestampOn } from '@tracker/core/time/local-time';
 import { useRef, useState } from 'react';
@@ -9,9 +10,6 @@ import { useMessages } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
 import { haptics } from '../../platform/haptics';
 import { useAttempt } from '../../ui/use-action';
-
-/** Makes the server read the photo as a label, whatever else it looks like. */
-const LABEL_HINT = 'nutrition label';
 
 /** `unstored` is a photo that the diary would not take, held so that it can be tried again. */
 type Trouble = { message: string; unstored?: string };

@@ -17,20 +17,25 @@ export function Recognizing({ meal, photoUri }: ReviewProps) {
   const { common, photo } = useMessages();
   const colors = useColors();
   const sender = usePhotoSender();
+  const isPending = meal.status === 'pending';
   const ghost = [styles.ghost, { backgroundColor: colors.panel }];
   return (
     <Screen
       kind="modal"
       title={photo.review.title}
       subtitle={useWhenText(meal)}
-      footer={<Button variant="secondary" label={common.cancel} onPress={() => sender.cancel(meal.id)} />}
+      footer={
+        isPending && (
+          <Button variant="secondary" label={common.cancel} onPress={() => sender.cancel(meal.id)} />
+        )
+      }
     >
       <Stack gap="md">
         <MealPhoto uri={photoUri} />
         <Row gap="md" role="status" style={styles.status}>
           <ActivityIndicator aria-hidden color={colors.action} />
           <Text variant="heading" style={styles.words}>
-            {photo.review.recognizing}
+            {isPending && photo.review.recognizing}
           </Text>
         </Row>
         {GHOST_WIDTHS.map((width) => (

@@ -1,4 +1,3 @@
-import { alternativesOf } from '@tracker/core/meals/correct-items';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import { useState } from 'react';
 import type { Learned } from '../../data/actions/apply-learning';
@@ -17,7 +16,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useAttempt } from '../../ui/use-action';
-import { DiscardButton } from './discard-button';
+import { DiscardButton } from '../../ui/meal/discard-button';
 import { ExtraChips } from './extra-chips';
 import { HintForm } from './hint-form';
 import { PersonalizedNote } from './personalized-note';
@@ -76,7 +75,7 @@ export function ReviewForm({
           items={meal.items}
           onChange={review.setItems}
           pickFoods={pickFoods}
-          alternativesOf={(item) => alternativesOf(item, recognition?.items ?? [])}
+          recognized={recognition?.items}
         />
       </Stack>
       <ExtraChips onAdd={review.addExtra} />

@@ -22,7 +22,7 @@ import { MealPhoto } from '../../ui/meal/meal-photo';
 import { useWhenText } from '../../ui/meal/use-when-text';
 import { Screen } from '../../ui/screen';
 import { useAttempt } from '../../ui/use-action';
-import { DiscardButton } from './discard-button';
+import { DiscardButton } from '../../ui/meal/discard-button';
 import { DishChips } from './dish-chips';
 import { HintForm } from './hint-form';
 import type { ReviewProps } from './review-props';

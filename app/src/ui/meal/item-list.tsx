@@ -1,5 +1,6 @@
-import { asEdited, replaceItem, swappedFor } from '@tracker/core/meals/correct-items';
+import { alternativesOf, asEdited, replaceItem, swappedFor } from '@tracker/core/meals/correct-items';
 import type { MealItem } from '@tracker/core/meals/meal-item';
+import type { RecognizedItem } from '@tracker/core/recognition/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,11 +20,12 @@ interface ItemListProps {
   /** The items may hold an amount that was mistyped: ask `canSaveItems` before storing them. */
   onChange: (items: MealItem[]) => void;
   pickFoods: PickFoods;
-  alternativesOf?: (item: MealItem) => MealItem[];
+  /** While a reply is under review: shows its confidence and its other guesses. */
+  recognized?: readonly RecognizedItem[];
 }
 
 /** The foods of a meal, dish or recipe, to weigh, rename, replace, remove and add to. */
-export function ItemList({ items, onChange, pickFoods, alternativesOf }: ItemListProps) {
+export function ItemList({ items, onChange, pickFoods, recognized }: ItemListProps) {
   const t = useMessages().photo.items;
   const attempt = useAttempt();
   const [open, setOpen] = useState<MealItem>();
@@ -51,7 +53,8 @@ export function ItemList({ items, onChange, pickFoods, alternativesOf }: ItemLis
     <ItemRow
       key={item.id}
       item={item}
-      alternatives={alternativesOf?.(item) ?? []}
+      confidence={recognized && item.confidence}
+      alternatives={alternativesOf(item, recognized ?? [])}
       onChange={(changed) => replace(item, [changed])}
       onOpen={() => setOpen(item)}
       onRemove={() => remove(item)}

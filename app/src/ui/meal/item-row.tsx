@@ -19,13 +19,14 @@ import { amountScale, hasValidAmount } from './item-amount';
 
 interface ItemRowProps {
   item: MealItem;
+  confidence: number | undefined;
   alternatives: readonly MealItem[];
   onChange: (item: MealItem) => void;
   onOpen: () => void;
   onRemove: () => void;
 }
 
-export function ItemRow({ item, alternatives, onChange, onOpen, onRemove }: ItemRowProps) {
+export function ItemRow({ item, confidence, alternatives, onChange, onOpen, onRemove }: ItemRowProps) {
   const t = useMessages().photo.items;
   return (
     <Stack role="group" aria-label={item.name} style={styles.row}>
@@ -45,7 +46,7 @@ export function ItemRow({ item, alternatives, onChange, onOpen, onRemove }: Item
           <IconButton icon={X} color="muted" label={t.remove(item.name)} onPress={onRemove} />
         </View>
       </Row>
-      <ItemFigures item={item} onOpen={onOpen} />
+      <ItemFigures item={item} confidence={confidence} onOpen={onOpen} />
       {alternatives.length > 0 && (
         <ChipRow>
           <Text variant="caption" color="muted" aria-hidden style={styles.or}>
@@ -65,7 +66,7 @@ export function ItemRow({ item, alternatives, onChange, onOpen, onRemove }: Item
   );
 }
 
-function ItemFigures({ item, onOpen }: Pick<ItemRowProps, 'item' | 'onOpen'>) {
+function ItemFigures({ item, confidence, onOpen }: Pick<ItemRowProps, 'item' | 'confidence' | 'onOpen'>) {
   const { messages: t, format, volumeUnit } = useLocale();
   const nutrients = itemNutrients(item);
   if (!hasValidAmount(item)) {
@@ -78,7 +79,7 @@ function ItemFigures({ item, onOpen }: Pick<ItemRowProps, 'item' | 'onOpen'>) {
   }
   return (
     <Row wrap style={styles.figures}>
-      {item.confidence !== undefined && <ConfidenceBadge confidence={item.confidence} />}
+      {confidence !== undefined && <ConfidenceBadge confidence={confidence} />}
       {nutrients.kcal === undefined ? (
         <Touchable label={t.photo.items.addNutrientsOf(item.name)} onPress={onOpen} style={styles.shrink}>
           <Row gap="xs">

@@ -1,25 +1,54 @@
 import { Image } from 'expo-image';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n/locale';
-import { radius, useColors } from '../theme';
+import { Icon } from '../icon';
+import { radius, space, useColors } from '../theme';
+import { Touchable } from '../touchable';
 
-/** A quarter of the window, so that the first foods show beneath it on any phone. */
+/** A quarter of the window, so that the first foods show beneath it on any phone. A tap shows all of it. */
 export function MealPhoto({ uri }: { uri: string | undefined }) {
   const label = useMessages().photo.meal.photo;
-  const height = Math.round(useWindowDimensions().height / 4);
+  const { height } = useWindowDimensions();
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const [whole, setWhole] = useState(false);
+  const size = whole ? { aspectRatio } : { height: Math.round(height / 4) };
   return (
-    <View style={[styles.frame, { height, backgroundColor: useColors().panel }]}>
+    <Touchable
+      label={label}
+      aria-expanded={whole}
+      onPress={() => setWhole(!whole)}
+      style={[styles.frame, size, { backgroundColor: useColors().panel }]}
+    >
       {uri && (
-        <Image
-          source={{ uri }}
-          alt={label}
-          accessibilityLabel={label}
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <Image
+            source={{ uri }}
+            alt=""
+            accessibilityLabel=""
+            cachePolicy="memory"
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.corner}>
+            <Icon glyph={whole ? Minimize : Maximize} color="onAwning" size={14} />
+          </View>
+        </>
       )}
-    </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ frame: { borderRadius: radius.lg, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { width: '100%', borderRadius: radius.lg, overflow: 'hidden' },
+  corner: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    padding: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: 'rgba(0, 0, 0, 0.55)',
+  },
+});

@@ -20,11 +20,11 @@ export function MealSummary({ meal, onName }: { meal: Meal; onName: (name: strin
     <Stack>
       <NameInput name={meal.name ?? ''} fallback={nameOfItems(meal.items)} onChange={onName} />
       <Row wrap role="group" aria-label={t.photo.meal.total} justify="space-between">
-        <Text color="muted">
+        <Text color="muted" style={styles.energy}>
           <Text variant="figure">{totals.kcal === undefined ? '–' : format.number(totals.kcal)}</Text>{' '}
           {t.common.units.kcal}
         </Text>
-        <Row wrap gap="md" style={styles.macros}>
+        <Row wrap justify="space-between" style={styles.macros}>
           {MACROS.map(({ key, color }) => (
             <Stack key={key} accessible>
               <Text variant="strong">{format.grams(totals[key])}</Text>
@@ -84,7 +84,9 @@ function NameInput({ name, fallback, onChange }: NameInputProps) {
 }
 
 const styles = StyleSheet.create({
-  macros: { flexShrink: 1 },
+  // Both are wide enough for any likely figure, so the buttons below do not move when it changes.
+  energy: { minWidth: 136 },
+  macros: { minWidth: 200, flexShrink: 1 },
   name: { minHeight: TOUCH_TARGET, borderBottomWidth: 2 },
   words: {
     ...typography.heading,

@@ -1,13 +1,26 @@
 import { canSaveItems, type MealItem } from '@tracker/core/meals/meal-item';
 import { mealTotals } from '@tracker/core/nutrition/totals';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { Button } from '../button';
+import { Row, Stack } from '../layout';
+import { Text } from '../text';
 
-/** Carries the total, which has scrolled out of sight by the time the last food is weighed. */
+/** Beside the total, which has scrolled out of sight by the time the last food is weighed. */
 export function SaveMealButton({ items, onPress }: { items: readonly MealItem[]; onPress: () => unknown }) {
   const { messages: t, format } = useLocale();
   const valid = canSaveItems(items);
-  const { kcal } = mealTotals(items);
-  const label = valid && kcal !== undefined ? t.photo.meal.saveTotal(format.kcal(kcal)) : t.common.save;
-  return <Button label={label} spokenLabel={t.common.save} disabled={!valid} onPress={onPress} />;
+  return (
+    <Row gap="md">
+      <Stack accessible style={styles.total}>
+        <Text variant="heading">{format.kcal(valid ? mealTotals(items).kcal : undefined)}</Text>
+        <Text variant="caption" color="muted">
+          {t.photo.meal.foods(items.length)}
+        </Text>
+      </Stack>
+      <Button label={t.common.save} disabled={!valid} onPress={onPress} style={styles.save} />
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({ total: { minWidth: 104, flexShrink: 1 }, save: { flexGrow: 1 } });

@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { deleteMeal } from '../../data/actions/delete-meal';
 import { useDiary } from '../../data/diary-context';
 import { useMessages } from '../../i18n/locale';
-import { IconButton } from '../../ui/button';
-import type { LeaveAfter } from '../../ui/meal/use-open-meal';
-import { showToast } from '../../ui/toast-store';
+import { IconButton } from '../button';
+import type { LeaveAfter } from './use-open-meal';
+import { showToast } from '../toast-store';
 
 export function DiscardButton({ mealId, leaveAfter }: { mealId: Meal['id']; leaveAfter: LeaveAfter }) {
   const t = useMessages().photo.review;
