@@ -20,11 +20,16 @@ function* list(name: string, records: readonly unknown[]) {
 
 /** The export, in pieces, one record a line. `days` and each meal's `totals` are for readers; a restore ignores them. */
 export function* writeJson(contents: DiaryContents, exportedAt: string): Generator<string> {
-  const days = groupByDate(contents).map(({ localDate, meals, water }) => {
+  const dated = groupByDate(contents);
+  const days = dated.map(({ localDate, meals, water }) => {
     const { nutrients, fluidMl } = dayTotals(meals, water);
     return { localDate, ...nutrients, fluidMl };
   });
-  const meals = contents.meals.map((meal) => ({ ...meal, totals: mealTotals(meal.items) }));
+  const lists = {
+    ...contents,
+    meals: dated.flatMap((day) => day.meals).map((meal) => ({ ...meal, totals: mealTotals(meal.items) })),
+    water: dated.flatMap((day) => day.water),
+  };
 
   yield JSON.stringify({
     app: APP_MARK,
@@ -33,6 +38,6 @@ export function* writeJson(contents: DiaryContents, exportedAt: string): Generat
     settings: contents.settings,
   }).slice(0, -1);
   yield* list('days', days);
-  for (const kind of RECORD_KINDS) yield* list(kind, kind === 'meals' ? meals : contents[kind]);
+  for (const kind of RECORD_KINDS) yield* list(kind, lists[kind]);
   yield '\n}\n';
 }

@@ -40,8 +40,10 @@ export function createTable<T>(name: string, layout: Layout) {
 
     create: (driver: SqlDriver) =>
       driver.exec(
-        `CREATE TABLE IF NOT EXISTS ${table} (id TEXT PRIMARY KEY NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL);
-         ${layout.indexes.map(createIndex).join('\n')}`,
+        `BEGIN;
+         CREATE TABLE IF NOT EXISTS ${table} (id TEXT PRIMARY KEY NOT NULL, deleted INTEGER NOT NULL, data TEXT NOT NULL);
+         ${layout.indexes.map(createIndex).join('\n')}
+         COMMIT`,
       ),
 
     drop: (driver: SqlDriver) => driver.exec(`DROP TABLE IF EXISTS ${table}`),
