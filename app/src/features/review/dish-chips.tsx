@@ -23,7 +23,7 @@ export function DishChips({ label, offers, onUse }: DishChipsProps) {
         <Chip
           key={dish.id}
           label={dish.name}
-          spokenLabel={t.useDish(dish.name)}
+          spokenLabel={t.takeDish(dish.name)}
           onPress={() => onUse(dish)}
         />
       ))}

@@ -49,7 +49,7 @@ export function SavedDishBanner({ offers, usedId, onUse, onUndo }: SavedDishBann
             onPress={onUndo}
           />
         ) : (
-          <Button compact label={t.useSaved} onPress={() => onUse(dish)} />
+          <Button compact label={t.takeSaved} onPress={() => onUse(dish)} />
         )}
       </Row>
       <DishChips

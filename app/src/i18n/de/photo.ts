@@ -1,1 +1,144 @@
-export { photo } from '../en/photo';
+import type { photo as english } from '../en/photo';
+
+export const photo: typeof english = {
+  capture: {
+    title: 'Foto',
+    labelTitle: 'Nährwerttabelle',
+    aim: 'Mahlzeit, Etikett oder Barcode',
+    aimAtLabel: 'Fülle das Bild mit der Nährwerttabelle',
+    shutter: 'Foto aufnehmen',
+    library: 'Foto auswählen',
+    torchOn: 'Licht einschalten',
+    torchOff: 'Licht ausschalten',
+    deniedTitle: 'Die Kamera ist aus',
+    deniedOnPhone:
+      'Erlaube die Kamera in den Einstellungen, um Mahlzeiten und Barcodes zu erfassen, oder wähle ein vorhandenes Foto.',
+    deniedOnWeb:
+      'Erlaube die Kamera in den Website-Einstellungen neben der Adresszeile oder wähle ein vorhandenes Foto.',
+    openSettings: 'Einstellungen öffnen',
+    missingTitle: 'Foto deiner Mahlzeit hinzufügen',
+    missing: 'Hier ist keine Kamera verfügbar. Ein Foto von Teller, Nährwerttabelle oder Barcode genügt.',
+    systemOnly: 'Nimm eins auf oder wähle ein vorhandenes. Teller, Nährwerttabelle oder Barcode genügen.',
+    unreadable: 'Das Foto ließ sich nicht öffnen. Wähle ein Bild als JPEG, PNG oder WebP.',
+    notStored: 'Das Foto ist noch nicht gespeichert',
+  },
+  review: {
+    title: 'Prüfen',
+    recognizing: 'Mahlzeit wird erkannt…',
+    discardPhoto: 'Dieses Foto verwerfen',
+    discarded: 'Foto verworfen',
+    saveDraft: 'Als Entwurf speichern',
+    enterManually: 'Manuell eintragen',
+    setUpServer: 'Server einrichten',
+    retake: 'Neues Foto aufnehmen',
+    setbacks: {
+      unreachable: {
+        title: 'Keine Verbindung',
+        message:
+          'Dein Server ist nicht erreichbar. Als Entwurf wird das Foto erkannt, sobald du wieder online bist.',
+      },
+      timeout: {
+        title: 'Das dauert zu lange',
+        message:
+          'Dein Server hat 30 Sekunden nicht geantwortet. Als Entwurf wird das Foto von selbst erneut gesendet.',
+      },
+      'no-server': {
+        title: 'Verbinde deinen Server',
+        message:
+          'Fotos werden auf deinem eigenen Server erkannt. Dieses wartet als Entwurf, bis du ihn verbindest.',
+      },
+      cancelled: {
+        title: 'Noch nicht erkannt',
+        message: 'Du hast abgebrochen. Das Foto bleibt auf diesem Gerät, bis du es erneut versuchst.',
+      },
+      busy: {
+        title: 'Dein Server ist ausgelastet',
+        message:
+          'Das Foto bleibt erhalten. Versuche es gleich noch einmal oder trage die Mahlzeit manuell ein.',
+      },
+      unpaired: {
+        title: 'Kopplung nötig',
+        message:
+          'Dein Server hat dieses Gerät abgelehnt. Das Foto bleibt erhalten und wird nach der Kopplung gesendet.',
+      },
+      refused: {
+        title: 'Dein Server hat das Foto abgelehnt',
+        message: 'Das Foto bleibt erhalten. Versuche es erneut oder trage die Mahlzeit manuell ein.',
+      },
+      'invalid-reply': {
+        title: 'Die Antwort war nicht lesbar',
+        message: 'Das Foto bleibt erhalten. Versuche es erneut oder trage die Mahlzeit manuell ein.',
+      },
+      'no-food': {
+        title: 'Kein Essen gefunden',
+        message: 'Falls Essen auf dem Foto ist, schreib, was es ist. Dann wird es noch einmal geprüft.',
+      },
+      'no-photo': {
+        title: 'Das Foto fehlt',
+        message: 'Es ist nicht mehr auf diesem Gerät. Du kannst die Mahlzeit manuell eintragen.',
+      },
+    },
+    secondTryFailed: 'Das erste Ergebnis ist noch da.',
+    size: 'Größe der ganzen Mahlzeit',
+    smaller: 'Kleiner',
+    larger: 'Größer',
+    percent: (percent) => `${percent} %`,
+    unseen: 'Etwas, das man im Foto nicht sieht?',
+    extras: { 'olive-oil': 'Öl', butter: 'Butter', vinaigrette: 'Dressing', mayonnaise: 'Mayonnaise' },
+    addExtra: (name) => `${name} hinzufügen`,
+    wrongMeal: 'Stimmt nicht? Sag, was es ist',
+    hint: 'Was ist es?',
+    hintExample: 'Zum Beispiel Linsensuppe',
+    lookAgain: 'Noch einmal prüfen',
+    looksLike: (dish) => `Sieht aus wie ${dish} – übernehmen?`,
+    takeSaved: 'Übernehmen',
+    takeDish: (dish) => `${dish} übernehmen`,
+    usingDish: (dish) => `${dish} übernommen`,
+    stopUsingDish: 'Übernahme rückgängig machen',
+    yourDishes: 'Eins deiner Gerichte?',
+    personalized: 'An deine Mahlzeiten angepasst',
+    undoPersonalized: 'Anpassung rückgängig machen',
+  },
+  meal: {
+    photo: 'Ganzes Foto zeigen',
+    name: 'Name der Mahlzeit',
+    total: 'Summe der Mahlzeit',
+    mealType: 'Art der Mahlzeit',
+    when: 'Wann',
+    portions: 'Portionen',
+    foods: (count) => `${count} Lebensmittel`,
+    savedTo: (date) => `Gespeichert für ${date}`,
+    goneTitle: 'Diese Mahlzeit gibt es nicht mehr',
+    gone: 'Sie steht nicht mehr in deinem Tagebuch.',
+  },
+  editor: {
+    title: 'Mahlzeit bearbeiten',
+    delete: 'Mahlzeit löschen',
+    deleteTitle: 'Diese Mahlzeit löschen?',
+    deleteMessage: (name) => `${name} wird aus deinem Tagebuch und den Tagessummen entfernt.`,
+    copyToToday: 'Auf heute kopieren',
+    copyToDay: 'Auf einen anderen Tag kopieren',
+    copy: 'Kopieren',
+    copiedTo: (date) => `Kopiert auf ${date}`,
+  },
+  items: {
+    confidence: { high: 'Hoch', medium: 'Mittel', low: 'Niedrig' },
+    confidenceOf: (level) => `Sicherheit: ${level}`,
+    amountOf: (name) => `Menge: ${name}`,
+    edit: (name) => `${name} bearbeiten`,
+    remove: (name) => `${name} entfernen`,
+    removed: (name) => `${name} entfernt`,
+    or: 'oder',
+    changeTo: (from, to) => `${from} durch ${to} ersetzen`,
+    add: 'Lebensmittel hinzufügen',
+    empty: 'Füge zum Speichern mindestens ein Lebensmittel hinzu.',
+    noNutrients: 'Kalorien unbekannt. Ergänzen',
+    sheetTitle: 'Lebensmittel bearbeiten',
+    nameNeeded: 'Gib einen Namen ein',
+    per100g: 'Pro 100 g',
+    inAll: 'Insgesamt',
+    numberNeeded: 'Gib eine Zahl ein',
+    swap: 'Durch ein anderes ersetzen',
+    split: 'In Zutaten aufteilen',
+  },
+};

@@ -1,1 +1,144 @@
-export { photo } from '../en/photo';
+import type { photo as english } from '../en/photo';
+
+export const photo: typeof english = {
+  capture: {
+    title: 'Photo',
+    labelTitle: 'Étiquette nutritionnelle',
+    aim: 'Repas, étiquette ou code-barres',
+    aimAtLabel: 'Cadrez le tableau nutritionnel',
+    shutter: 'Prendre une photo',
+    library: 'Choisir une photo',
+    torchOn: 'Allumer la lampe',
+    torchOff: 'Éteindre la lampe',
+    deniedTitle: 'L’appareil photo est désactivé',
+    deniedOnPhone:
+      'Autorisez l’appareil photo dans les réglages pour photographier vos repas et lire les codes-barres, ou choisissez une photo existante.',
+    deniedOnWeb:
+      'Autorisez l’appareil photo dans les réglages du site, près de la barre d’adresse, ou choisissez une photo existante.',
+    openSettings: 'Ouvrir les réglages',
+    missingTitle: 'Ajoutez une photo de votre repas',
+    missing:
+      'Aucun appareil photo n’est disponible ici. Une photo d’assiette, d’étiquette ou de code-barres suffit.',
+    systemOnly: 'Prenez-en une ou choisissez-en une. Une assiette, une étiquette ou un code-barres suffit.',
+    unreadable: 'Cette photo n’a pas pu être ouverte. Choisissez une image JPEG, PNG ou WebP.',
+    notStored: 'La photo n’est pas encore enregistrée',
+  },
+  review: {
+    title: 'Vérifier',
+    recognizing: 'Reconnaissance du repas…',
+    discardPhoto: 'Supprimer cette photo',
+    discarded: 'Photo supprimée',
+    saveDraft: 'Garder en brouillon',
+    enterManually: 'Saisir à la main',
+    setUpServer: 'Configurer le serveur',
+    retake: 'Prendre une autre photo',
+    setbacks: {
+      unreachable: {
+        title: 'Pas de connexion',
+        message:
+          'Votre serveur est injoignable. Gardée en brouillon, la photo sera reconnue dès le retour de la connexion.',
+      },
+      timeout: {
+        title: 'C’est trop long',
+        message:
+          'Votre serveur n’a pas répondu en 30 secondes. Gardée en brouillon, la photo sera renvoyée d’elle-même.',
+      },
+      'no-server': {
+        title: 'Connectez votre serveur',
+        message:
+          'Les photos sont reconnues sur votre propre serveur. Celle-ci reste en brouillon jusqu’à sa connexion.',
+      },
+      cancelled: {
+        title: 'Pas encore reconnue',
+        message: 'Vous avez annulé : la photo reste sur cet appareil jusqu’au prochain essai.',
+      },
+      busy: {
+        title: 'Votre serveur est occupé',
+        message: 'La photo est conservée. Réessayez dans un instant ou saisissez le repas à la main.',
+      },
+      unpaired: {
+        title: 'Serveur à associer',
+        message:
+          'Il n’a pas accepté cet appareil. La photo est conservée et sera renvoyée après l’association.',
+      },
+      refused: {
+        title: 'Votre serveur a refusé la photo',
+        message: 'La photo est conservée. Réessayez ou saisissez le repas à la main.',
+      },
+      'invalid-reply': {
+        title: 'Réponse illisible',
+        message: 'La photo est conservée. Réessayez ou saisissez le repas à la main.',
+      },
+      'no-food': {
+        title: 'Aucun aliment trouvé',
+        message: 'S’il y a un aliment sur cette photo, dites lequel et elle sera réexaminée.',
+      },
+      'no-photo': {
+        title: 'La photo est introuvable',
+        message: 'Elle n’est plus sur cet appareil. Vous pouvez saisir le repas à la main.',
+      },
+    },
+    secondTryFailed: 'Le premier résultat est toujours là.',
+    size: 'Taille du repas entier',
+    smaller: 'Moins',
+    larger: 'Plus',
+    percent: (percent) => `${percent} %`,
+    unseen: 'Un ajout invisible sur la photo ?',
+    extras: { 'olive-oil': 'Huile', butter: 'Beurre', vinaigrette: 'Vinaigrette', mayonnaise: 'Mayonnaise' },
+    addExtra: (name) => `Ajouter : ${name}`,
+    wrongMeal: 'Ce n’est pas ça ? Dites ce que c’est',
+    hint: 'Qu’est-ce que c’est ?',
+    hintExample: 'Par exemple, soupe de lentilles',
+    lookAgain: 'Réexaminer',
+    looksLike: (dish) => `On dirait ${dish}. Reprendre ce plat ?`,
+    takeSaved: 'Reprendre',
+    takeDish: (dish) => `Reprendre ${dish}`,
+    usingDish: (dish) => `Plat repris : ${dish}`,
+    stopUsingDish: 'Annuler la reprise du plat',
+    yourDishes: 'Un de vos plats ?',
+    personalized: 'Ajusté à vos repas habituels',
+    undoPersonalized: 'Annuler l’ajustement',
+  },
+  meal: {
+    photo: 'Voir la photo entière',
+    name: 'Nom du repas',
+    total: 'Total du repas',
+    mealType: 'Type de repas',
+    when: 'Quand',
+    portions: 'Portions',
+    foods: (count) => (count < 2 ? `${count} aliment` : `${count} aliments`),
+    savedTo: (date) => `Enregistré au ${date}`,
+    goneTitle: 'Ce repas n’existe plus',
+    gone: 'Il n’est plus dans votre journal.',
+  },
+  editor: {
+    title: 'Modifier le repas',
+    delete: 'Supprimer le repas',
+    deleteTitle: 'Supprimer ce repas ?',
+    deleteMessage: (name) => `« ${name} » sera retiré de votre journal et des totaux du jour.`,
+    copyToToday: 'Copier à aujourd’hui',
+    copyToDay: 'Copier à un autre jour',
+    copy: 'Copier',
+    copiedTo: (date) => `Copié au ${date}`,
+  },
+  items: {
+    confidence: { high: 'Élevée', medium: 'Moyenne', low: 'Faible' },
+    confidenceOf: (level) => `Confiance : ${level}`,
+    amountOf: (name) => `Quantité : ${name}`,
+    edit: (name) => `Modifier ${name}`,
+    remove: (name) => `Retirer ${name}`,
+    removed: (name) => `Retiré : ${name}`,
+    or: 'ou',
+    changeTo: (from, to) => `Remplacer ${from} par ${to}`,
+    add: 'Ajouter un aliment',
+    empty: 'Ajoutez au moins un aliment pour enregistrer.',
+    noNutrients: 'Calories inconnues. Compléter',
+    sheetTitle: 'Modifier l’aliment',
+    nameNeeded: 'Saisissez un nom',
+    per100g: 'Pour 100 g',
+    inAll: 'En tout',
+    numberNeeded: 'Saisissez un nombre',
+    swap: 'Remplacer par un autre aliment',
+    split: 'Détailler en ingrédients',
+  },
+};

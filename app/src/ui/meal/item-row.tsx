@@ -81,7 +81,11 @@ function ItemFigures({ item, confidence, onOpen }: Pick<ItemRowProps, 'item' | '
     <Row wrap style={styles.figures}>
       {confidence !== undefined && <ConfidenceBadge confidence={confidence} />}
       {nutrients.kcal === undefined ? (
-        <Touchable label={t.photo.items.addNutrientsOf(item.name)} onPress={onOpen} style={styles.shrink}>
+        <Touchable
+          label={`${item.name}: ${t.photo.items.noNutrients}`}
+          onPress={onOpen}
+          style={styles.shrink}
+        >
           <Row gap="xs">
             <Icon glyph={CircleAlert} color="caution" size={16} />
             <Text variant="label" color="caution" style={styles.shrink}>
