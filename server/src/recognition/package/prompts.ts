@@ -35,6 +35,58 @@ export const FRONT_PROMPTS = photosOf(
   'a printed snack bag',
   'a chocolate bar in its wrapper',
   'food sealed in printed plastic packaging',
+  'a supermarket own-brand product in its packaging',
+  'a food product with its name printed on the pack',
+  'a frozen food box',
+  'a packet of biscuits',
+  'a vacuum pack of meat with a label',
 );
 
-export const PACKAGE_PROMPTS = [...LABEL_PROMPTS, ...BARCODE_PROMPTS, ...FRONT_PROMPTS];
+export const UNPACKAGED_PROMPTS = photosOf(
+  'a plate of food',
+  'a bowl of food',
+  'a home-cooked meal',
+  'a restaurant dish',
+  'a takeaway meal in a container',
+  'fresh fruit',
+  'fresh vegetables',
+  'loose produce in a supermarket',
+  'a drink in a glass',
+  'a cup of coffee',
+  'a pastry on a table',
+  'a dessert',
+  'a sandwich',
+  'a piece of food on a table',
+  'an everyday object',
+  'an animal',
+  'a person',
+  'an outdoor scene',
+  'a room',
+);
+
+export const INEDIBLE_PACKAGE_PROMPTS = photosOf(
+  'a bottle of shampoo',
+  'a bottle of lotion',
+  'a cosmetics product',
+  'a cleaning product',
+  'laundry detergent',
+  'a bottle of pills',
+  'a box of medicine',
+  'a tube of toothpaste',
+  'a spray can',
+  'a pack of cigarettes',
+  'pet food',
+  'a book cover',
+  'a poster',
+  'a boxed toy',
+  'a box of electronics',
+  'a parcel',
+);
+
+export const PACKAGE_PROMPTS = [
+  ...LABEL_PROMPTS,
+  ...BARCODE_PROMPTS,
+  ...FRONT_PROMPTS,
+  ...UNPACKAGED_PROMPTS,
+  ...INEDIBLE_PACKAGE_PROMPTS,
+];

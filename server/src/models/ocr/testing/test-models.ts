@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { BinaryReader, WireType } from '@bufbuild/protobuf/wire';
 import { dump } from 'js-yaml';
 import { readArchiveFile } from '../../../../../scripts/foods/archives.ts';
+import type { ModelFile } from '../../download.ts';
 import { ALPHABET_FILE, DETECTOR_FILE, OCR_FILES, RECOGNIZER_FILE } from '../files.ts';
 
 // A third party's copies of the models: for tests and measurements, never for users.
@@ -16,7 +17,7 @@ const FOLDER = join(import.meta.dirname, '../../../../../.tools/test-ocr');
 const METADATA_FIELD = 14;
 
 /** These copies carry their alphabet in the model's metadata, where the hub's have a YAML file. */
-function alphabetOf(model) {
+function alphabetOf(model: Uint8Array) {
   const reader = new BinaryReader(model);
   while (reader.pos < reader.len) {
     const [field, wireType] = reader.tag();
@@ -31,7 +32,7 @@ function alphabetOf(model) {
   throw new Error('The test recogniser has no alphabet in its metadata.');
 }
 
-async function save(file, content) {
+async function save(file: ModelFile, content: Uint8Array | string) {
   const partial = join(FOLDER, `${file.saveAs}.${process.pid}`);
   await writeFile(partial, content);
   await rename(partial, join(FOLDER, file.saveAs));
