@@ -21,17 +21,17 @@ export async function serve(args: string[], prepareWebApp?: () => Promise<string
   });
   const settings = servingSettings(process.env, flags.lan);
 
-  let engine: Engine | undefined;
-  void fetchOptionalModels(settings);
-  const loading = fetchRequiredModels(settings).then(async () => (engine = await startEngine(settings)));
-  const opening = (async () => {
+  const loaded: { engine?: Engine } = {};
+  async function open() {
     const webFolder = flags.web ?? (await prepareWebApp?.());
-    const app = await createServer({ settings, webFolder, currentEngine: () => engine });
+    const app = await createServer({ settings, webFolder, currentEngine: () => loaded.engine });
     return { app, port: await listen(app, settings) };
-  })();
+  }
 
-  const [loaded, { app, port }] = await Promise.all([loading, opening]);
-  stopOnSignal(app, loaded);
+  void fetchOptionalModels(settings);
+  const [{ app, port }] = await Promise.all([open(), fetchRequiredModels(settings)]);
+  loaded.engine = await startEngine(settings);
+  stopOnSignal(app, loaded.engine);
 
   log(`Ready at http://${localHostOf(settings)}:${port} (${settings.WORKERS} × ${settings.THREADS} threads)`);
   if (flags.lan) await printPairing(settings, port);
@@ -66,9 +66,8 @@ async function printPairing(settings: Settings, port: number) {
   if (others.length > 0) log(`If the phone cannot reach that address, try ${others.join(' or ')}.`);
 
   const local = `http://${localHostOf(settings)}:${port}`;
-  log(
-    `To use the web app on this machine, open ${local}/pair?${new URLSearchParams({ url: local, token: settings.TOKEN ?? '' }).toString()}`,
-  );
+  const query = new URLSearchParams({ url: local, token: settings.TOKEN ?? '' }).toString();
+  log(`To use the web app on this machine, open ${local}/pair?${query}`);
 }
 
 /** Takes no new connection, answers the photos it has, and exits. */

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { errorReplySchema, recognitionResultSchema } from '@tracker/core/recognition/contract';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { completion, startMockChatServer } from '../recognition/vlm/testing/mock-chat-server.ts';
 import { plainImage, post, requestFor, startTestServer, temporaryFolder } from '../testing/test-server.ts';
 
 const until = (check) => vi.waitFor(check, { timeout: 60_000, interval: 5 });
@@ -97,6 +98,15 @@ describe('POST /v1/recognize', () => {
     const { send, url } = await startTestServer({}, { currentEngine: () => undefined });
     expect(await refusalOf(fetch(`${url}/health`))).toBe('503 starting');
     expect((await send()).headers.get('retry-after')).toBe('5');
+  });
+});
+
+describe('with VLM_URL', () => {
+  it('puts the second engine around the workers', async () => {
+    const model = await startMockChatServer(() => completion('{"items":[{"name":"banana","grams":120}]}'));
+    const { send } = await startTestServer({ VLM_URL: model.url, VLM_TIMEOUT_MS: '100000' });
+    const { items } = await (await send()).json();
+    expect(items.map(({ name }) => name)).toEqual(['Banana']);
   });
 });
 

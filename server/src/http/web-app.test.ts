@@ -13,7 +13,7 @@ function serveBuild(environment = {}) {
   mkdirSync(webFolder);
   const files = {
     'index.html': '<title>Diary</title>',
-    'sw.js': 'offline()',
+    'sw.js': 'precache([{url:"index.html",revision:"abc"}])',
     [SCRIPT]: 'start()',
     [`${SCRIPT}.br`]: brotliCompressSync('start()'),
     '../outside.txt': 'private',
@@ -42,6 +42,14 @@ describe('the web app', () => {
       expect(await (await fetch(url + path, AS_PAGE)).text()).toContain('Diary');
     for (const path of ['/gone.js', '/v1/other']) expect((await fetch(url + path, AS_PAGE)).status).toBe(404);
     expect((await app.inject('/..%2foutside.txt')).body).not.toContain('private');
+  });
+
+  it('has an installed app fetch its page again when the policy changes', async () => {
+    const workerWith = async (environment) =>
+      (await fetch(`${(await serveBuild(environment)).url}/sw.js`)).text();
+    const before = await workerWith({});
+    expect(await workerWith({})).toBe(before);
+    expect(await workerWith({ OTHER_SERVERS: 'https://food.example.org' })).not.toBe(before);
   });
 
   it('may connect only to itself, the listed servers and Open Food Facts', async () => {

@@ -1,4 +1,7 @@
-import { resolve } from 'node:path';
+import { hash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -7,6 +10,8 @@ const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.[^/\\]+$/;
 
 /** Serves a built web app, taking the `.br` or `.gz` beside a file when the browser accepts it. */
 export async function serveWebApp(app: FastifyInstance, folder: string) {
+  if (!existsSync(join(folder, 'index.html'))) throw new Error(`There is no built web app in ${folder}.`);
+  serveServiceWorker(app, folder);
   await app.register(fastifyStatic, {
     root: resolve(folder),
     preCompressed: true,
@@ -17,6 +22,21 @@ export async function serveWebApp(app: FastifyInstance, folder: string) {
         'cache-control',
         HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
+  });
+}
+
+/**
+ * The service worker keeps the page together with its headers. Making the policy part of the page's revision
+ * has an installed app fetch it again when OTHER_SERVERS changes.
+ */
+function serveServiceWorker(app: FastifyInstance, folder: string) {
+  app.get('/sw.js', { schema: { hide: true } }, async (_request, reply) => {
+    const policy = hash('sha256', String(reply.getHeader('content-security-policy'))).slice(0, 8);
+    const script = await readFile(join(folder, 'sw.js'), 'utf8');
+    return reply
+      .type('text/javascript')
+      .header('cache-control', 'no-cache')
+      .send(script.replace('"index.html",revision:"', `$&${policy}`));
   });
 }
 

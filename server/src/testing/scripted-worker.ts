@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { jobHandlerFor } from '../workers/job.ts';
 
 const per100g = { kcal: 130, proteinG: 2.7, fatG: 0.3, carbsG: 28 };
-const item = (name, grams) => ({ name, grams, confidence: 0.9, per100g, alternatives: [] });
+const item = (name, grams) => ({ name, grams, confidence: 0.9, per100g, foodRef: 'rice', alternatives: [] });
 let photosRead = 0;
 
 export default jobHandlerFor({

@@ -27,5 +27,14 @@ export async function startEngine(
     queue: settings.QUEUE,
     maxMegapixels: settings.MAX_MEGAPIXELS,
   });
-  return { pool, recognize: async (...job) => validReply(await pool.recognize(...job)) };
+  const reader = await withSecondEngine(pool, settings);
+  return { pool, recognize: async (...job) => validReply(await reader.recognize(...job)) };
+}
+
+async function withSecondEngine(pool: PhotoReader, settings: Settings) {
+  const { VLM_URL: url, VLM_MODEL: model, VLM_API_KEY: apiKey, VLM_TIMEOUT_MS: timeoutMs } = settings;
+  if (!url) return pool;
+  // Imported late, since it brings the food catalogue into the main thread.
+  const { withVisionLanguageModel } = await import('../recognition/vlm/vlm-recognizer.ts');
+  return withVisionLanguageModel(pool, { url, model, apiKey, timeoutMs });
 }

@@ -15,7 +15,10 @@ export interface PoolOptions {
   /** How many photos may wait for a worker. */
   queue: number;
   maxMegapixels: number;
-  /** A worker still on one photo after this long is taken for stuck, and replaced. */
+  /**
+   * A worker still on one photo after this long is taken for stuck, and replaced. It is far beyond any slow
+   * photo, because onnxruntime aborts the process if a run returns into a thread that was ended.
+   */
   stuckAfterMs?: number;
 }
 

@@ -4,7 +4,7 @@ export const server: typeof english = {
   title: 'Erkennungsserver',
   address: 'Adresse',
   token: 'Zugriffstoken',
-  tokenPlaceholder: 'Nur wenn der Server eines hat',
+  tokenPlaceholder: 'Falls vorhanden',
   showToken: 'Token anzeigen',
   hideToken: 'Token verbergen',
   test: 'Verbindung testen',

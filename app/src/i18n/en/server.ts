@@ -2,7 +2,7 @@ export const server = {
   title: 'Recognition server',
   address: 'Address',
   token: 'Access token',
-  tokenPlaceholder: 'Only if the server has one',
+  tokenPlaceholder: 'If it has one',
   showToken: 'Show token',
   hideToken: 'Hide token',
   test: 'Test connection',

@@ -4,7 +4,7 @@ export const server: typeof english = {
   title: 'Servidor de reconocimiento',
   address: 'Dirección',
   token: 'Token de acceso',
-  tokenPlaceholder: 'Solo si el servidor tiene uno',
+  tokenPlaceholder: 'Si tiene uno',
   showToken: 'Mostrar token',
   hideToken: 'Ocultar token',
   test: 'Probar conexión',

@@ -4,7 +4,7 @@ export const server: typeof english = {
   title: 'Serveur de reconnaissance',
   address: 'Adresse',
   token: 'Jeton d’accès',
-  tokenPlaceholder: 'Seulement si le serveur en a un',
+  tokenPlaceholder: 'S’il en a un',
   showToken: 'Afficher le jeton',
   hideToken: 'Masquer le jeton',
   test: 'Tester la connexion',

@@ -4,7 +4,7 @@ export const server: typeof english = {
   title: '识别服务器',
   address: '地址',
   token: '访问令牌',
-  tokenPlaceholder: '仅在服务器设有令牌时填写',
+  tokenPlaceholder: '没有可不填',
   showToken: '显示令牌',
   hideToken: '隐藏令牌',
   test: '测试连接',
