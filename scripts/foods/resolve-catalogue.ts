@@ -1,4 +1,8 @@
-import { type CatalogueFood, catalogueFoodSchema } from '@tracker/core/foods/catalogue-food';
+import {
+  type CatalogueFood,
+  type FoodCategory,
+  catalogueFoodSchema,
+} from '@tracker/core/foods/catalogue-food';
 import type { Food, HouseholdPortion } from '@tracker/core/foods/food';
 import {
   type Nutrients,
@@ -10,7 +14,13 @@ import type { SourceEntry } from './catalogue-source.ts';
 
 /** Milk, and close enough for most sweet drinks. */
 const USUAL_DENSITY = 1.03;
-const BORROWED_UNITS = ['cup', 'tbsp', 'tsp'];
+const SPOONED: FoodCategory[] = ['fat', 'sauce', 'spice', 'sweet', 'nut', 'dairy'];
+/** USDA also weighs a cup of toast and a spoon of egg, which nobody asks for. */
+const BORROWED_UNITS: Record<string, FoodCategory[]> = {
+  cup: ['fruit', 'vegetable', 'legume', 'grain', 'side', 'nut', 'sauce'],
+  tbsp: SPOONED,
+  tsp: SPOONED,
+};
 
 function partsOf(recipe: [string, number][]) {
   const total = recipe.reduce((sum, [, grams]) => sum + grams, 0);
@@ -27,14 +37,16 @@ function portionsOf(
     label,
     grams: Number((amount * (gramsPerMl ?? 1)).toFixed(1)),
   }));
-  const borrowed = BORROWED_UNITS.filter((unit) => !own.some(({ label }) => label === unit)).flatMap(
-    (label) => {
+  const borrowed = Object.keys(BORROWED_UNITS)
+    .filter(
+      (unit) => BORROWED_UNITS[unit]?.includes(entry.category) && !own.some(({ label }) => label === unit),
+    )
+    .flatMap((label) => {
       const weighed = row?.portions.find(
         (portion) => portion.label.split(/[ ,]/)[0] === label && !/whipped|pureed|mashed/.test(portion.label),
       );
       return weighed ? [{ label, grams: weighed.grams }] : [];
-    },
-  );
+    });
   return [...own, ...borrowed];
 }
 

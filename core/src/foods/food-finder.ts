@@ -10,7 +10,8 @@ export interface FoodFinder {
 }
 
 export interface NamedFood extends Searchable {
-  food: Food;
+  /** Its food is read only when it is a result. */
+  entry: { readonly food: Food };
 }
 
 const MIN_QUALITY = 0.45;
@@ -26,7 +27,8 @@ export function createFoodFinder(named: readonly NamedFood[], others: readonly N
   const index = createSearchIndex([...named, ...others], (entry) => entry);
   let keys: Set<string> | undefined;
   return {
-    match: (query, limit) => index.match(query, limit).map((match) => ({ ...match, item: match.item.food })),
+    match: (query, limit) =>
+      index.match(query, limit).map((match) => ({ ...match, item: match.item.entry.food })),
     isName(words) {
       keys ??= new Set(named.flatMap(({ name, synonyms = [] }) => [name, ...synonyms].map(keyOf)));
       return keys.has(keyOf(words.join(' ')));

@@ -2,8 +2,10 @@ import { MIN_GRAMS } from '../meals/meal-item.ts';
 import type { Language } from '../settings/language.ts';
 import { normalizeName } from '../text/normalize.ts';
 import type { CatalogueFood, FoodCategory } from './catalogue-food.ts';
+import { withFamilyFirst } from './family-first.ts';
 import type { Food } from './food.ts';
 import { type FoodFinder, type NamedFood, createFoodFinder, isConvincing } from './food-finder.ts';
+import type { TableEntry } from './food-table.ts';
 import type { LocalNames } from './local-names.ts';
 import { type PhraseItem, parsePhrase } from './phrase/parse-phrase.ts';
 import { localPortionLabel } from './portion-words.ts';
@@ -17,7 +19,7 @@ export interface WeighedFood {
 /** The reference foods, named in one language. */
 export interface FoodLibrary {
   search(query: string, limit: number): Food[];
-  /** The food that a name most likely means, if any fits well. */
+  /** The food that a well-spelled name most likely means, if any fits well. */
   identify(name: string): Food | undefined;
   find(foodRef: string): Food | undefined;
   /** That much of a composed dish as its ingredients; empty for any other food. */
@@ -30,13 +32,15 @@ export interface FoodLibrary {
 
 export interface FoodSources {
   catalogue: readonly CatalogueFood[];
-  table: readonly Food[];
+  table: readonly TableEntry[];
   names: LocalNames;
   language: Language;
 }
 
 /** A plain everyday food outranks a table row even on a worse match. The small steps only break near ties. */
 const BOOST = { own: 1.45, everyday: 1.2, staple: 0.15, generic: 0.03, brandOrBabyFood: -0.3 };
+/** Above any typo or unfinished word. */
+const WELL_SPELLED = 0.86;
 const SPARE_RESULTS = 5;
 const BRAND_OR_BABY_FOOD = /[A-Z]{4}|^(Baby|Infant|Toddler)/;
 
@@ -78,13 +82,13 @@ function namedEveryday(entry: CatalogueFood, sources: FoodSources): NamedFood {
     (STAPLES.includes(entry.foodRef) ? BOOST.staple : 0) +
     (entry.family === entry.foodRef ? BOOST.generic : 0);
   const keywords = `${entry.family} ${entry.category} ${USUAL_STATES[entry.category] ?? ''}`;
-  return { food: localised(entry, sources), name, synonyms, keywords, boost };
+  return { entry: { food: localised(entry, sources) }, name, synonyms, keywords, boost };
 }
 
-const namedRow = (food: Food): NamedFood => ({
-  food,
-  name: food.name,
-  boost: BRAND_OR_BABY_FOOD.test(food.name) ? BOOST.brandOrBabyFood : 0,
+const namedRow = (entry: TableEntry): NamedFood => ({
+  entry,
+  name: entry.name,
+  boost: BRAND_OR_BABY_FOOD.test(entry.name) ? BOOST.brandOrBabyFood : 0,
 });
 
 const ownFinders = new WeakMap<readonly Food[], FoodFinder>();
@@ -92,7 +96,7 @@ const ownFinders = new WeakMap<readonly Food[], FoodFinder>();
 function finderOfOwn(foods: readonly Food[]) {
   const finder =
     ownFinders.get(foods) ??
-    createFoodFinder(foods.map((food) => ({ food, name: food.name, boost: BOOST.own })));
+    createFoodFinder(foods.map((food) => ({ entry: { food }, name: food.name, boost: BOOST.own })));
   ownFinders.set(foods, finder);
   return finder;
 }
@@ -100,13 +104,13 @@ function finderOfOwn(foods: readonly Food[]) {
 export function createFoodLibrary(sources: FoodSources): FoodLibrary {
   const { catalogue, table, language } = sources;
   const everyday = catalogue.map((entry) => namedEveryday(entry, sources));
-  const finder = createFoodFinder(everyday, table.map(namedRow));
-  const everydayByRef = new Map(everyday.map(({ food }) => [food.foodRef, food]));
+  const everydayByRef = new Map(everyday.map(({ entry: { food } }) => [food.foodRef, food]));
+  const finder = withFamilyFirst(createFoodFinder(everyday, table.map(namedRow)), catalogue, everydayByRef);
   const shown = (food: Food) =>
     language === 'en' || everydayByRef.has(food.foodRef) ? food : localised(food, sources);
 
   function find(foodRef: string) {
-    const food = everydayByRef.get(foodRef) ?? table.find((row) => row.foodRef === foodRef);
+    const food = everydayByRef.get(foodRef) ?? table.find((row) => row.foodRef === foodRef)?.food;
     return food && shown(food);
   }
 
@@ -128,7 +132,7 @@ export function createFoodLibrary(sources: FoodSources): FoodLibrary {
     identify: (name) =>
       finder
         .match(name, SPARE_RESULTS)
-        .filter(isConvincing)
+        .filter((match) => isConvincing(match) && match.quality >= WELL_SPELLED)
         .map(({ item }) => shown(item))[0],
     search: (query, limit) =>
       firstOfEachName(finder.match(query, limit + SPARE_RESULTS).map(({ item }) => shown(item))).slice(

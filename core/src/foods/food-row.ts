@@ -1,6 +1,5 @@
-import { z } from 'zod';
 import { NUTRIENT_KEYS, type Nutrients } from '../nutrition/nutrients.ts';
-import { type Food, foodSchema } from './food.ts';
+import type { Food } from './food.ts';
 
 /** The stored form of a food, a third the size of its object: ref, name, nutrients, portions, density. */
 export type FoodRow = [string, string, (number | null)[], [string, number][], number?];
@@ -21,6 +20,3 @@ export function fromFoodRow([foodRef, name, nutrients, pairs, gramsPerMl]: FoodR
   if (gramsPerMl) food.gramsPerMl = gramsPerMl;
   return food;
 }
-
-export const parseFoodRows = (rows: unknown): Food[] =>
-  z.array(foodSchema).parse((rows as FoodRow[]).map(fromFoodRow));

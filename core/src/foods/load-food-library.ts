@@ -6,7 +6,7 @@ import { loadNamesAndSynonyms } from './local-names.ts';
 export async function loadFoodLibrary(language: Language, { withTable = true } = {}): Promise<FoodLibrary> {
   const [{ catalogue }, table, names] = await Promise.all([
     import('./catalogue.ts'),
-    withTable ? import('./food-table.ts').then(({ foodTable }) => foodTable()) : [],
+    withTable ? import('./food-table.ts').then(({ tableEntries }) => tableEntries()) : [],
     loadNamesAndSynonyms(language),
   ]);
   return createFoodLibrary({ catalogue: catalogue(), table, names, language });

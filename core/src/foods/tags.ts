@@ -1,5 +1,6 @@
 import groups from '../../data/food-groups.json' with { type: 'json' };
-import { type Portion, mealTotals } from '../nutrition/totals.ts';
+import type { NutrientKey } from '../nutrition/nutrients.ts';
+import { type Portion, itemNutrients, mealTotals } from '../nutrition/totals.ts';
 
 export const TAGS = [
   'high-protein',
@@ -33,12 +34,13 @@ const GROUP_MEMBERS = (Object.keys(MIN_GROUP_SHARE) as FoodGroup[]).map((group) 
 }));
 
 function nutrientTags(items: readonly TaggedItem[]): Tag[] {
-  const { kcal, proteinG = 0, carbsG, fiberG = 0, sugarG = 0 } = mealTotals(items);
-  if (kcal === undefined) return [];
+  const { kcal = 0, proteinG = 0, carbsG = 0, fiberG = 0, sugarG = 0 } = mealTotals(items);
+  const knownForAll = (key: NutrientKey) => items.every((item) => itemNutrients(item)[key] !== undefined);
+  if (!knownForAll('kcal')) return [];
   const earned: Partial<Record<Tag, boolean>> = { light: kcal <= LIGHT_KCAL, hearty: kcal >= HEARTY_KCAL };
   if (kcal >= MIN_KCAL_FOR_SHARES) {
     earned['high-protein'] = proteinG >= 10 && (4 * proteinG) / kcal >= 0.25;
-    earned['low-carb'] = carbsG !== undefined && (4 * carbsG) / kcal <= 0.2;
+    earned['low-carb'] = knownForAll('carbsG') && (4 * carbsG) / kcal <= 0.2;
     earned['high-fiber'] = fiberG >= 4 && fiberG / kcal >= 0.018;
     earned.sweet = sugarG >= 10 && (4 * sugarG) / kcal >= 0.25 && (4 * proteinG) / kcal < 0.2;
   }

@@ -17,7 +17,7 @@ const CHINESE_UNITS = [...UNITS.keys()]
   .filter((word) => word > '\u3400')
   .sort((a, b) => b.length - a.length)
   .join('|');
-const CHINESE_JOINERS = '还有|以及|和(?!牛)|加(?![州拿])|跟|配';
+const CHINESE_JOINERS = '还有|以及|和(?!牛)|(?<!杯)加(?![州拿])|跟|配';
 const ASIDES = '(?:for|at) (?:breakfast|lunch|dinner|a snack)|on the side|on top|today|gegessen|getrunken';
 
 /** The first pattern that fits wins. A word is given where several spellings make one token. */
