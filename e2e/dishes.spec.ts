@@ -38,7 +38,7 @@ test('a 400 kcal dish at 2x is 800, also after reopening', async ({ page }) => {
   await leaveEditor(page);
   await page.reload();
   await button(page, /^Canteen curry, 800 kcal/).click();
-  await button(page, 'Save · 800 kcal').click();
+  await button(page, 'Save').click();
   await expectEaten(page, 1200);
 
   await openDish(page, 'Canteen curry');

@@ -72,6 +72,25 @@ test('a dictated meal works offline, and its milk counts once for energy and onc
   await expect(page.getByText('300 / 2000 ml')).toBeVisible();
 });
 
+test('offline before the food data has arrived, search still has the diary’s own foods', async ({
+  page,
+  context,
+}) => {
+  await logPhrase(page, 'a banana');
+  await context.route('**/*catalogue*.js', (route) => route.abort());
+  await page.reload();
+  await button(page, 'Manual').click();
+  await search(page, 'banana');
+  await expect(page.getByText(/^The food list could not be loaded/)).toBeVisible();
+  await expect(results(page)).toHaveText([/^Banana/]);
+
+  await context.unroute('**/*catalogue*.js');
+  await button(page, 'Close').click();
+  await button(page, 'Manual').click();
+  await search(page, 'apple');
+  await expect(results(page).first()).toHaveAccessibleName(/^Apple, /);
+});
+
 test('kilojoules typed as calories are caught, and 75 g of a 351 kcal/100 g food is 263 kcal', async ({
   page,
 }) => {

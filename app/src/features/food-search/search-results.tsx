@@ -7,11 +7,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { Button } from '../../ui/button';
-import { EmptyState, Loading } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { Panel, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { FoodSections, type Picking } from './food-sections';
+import { LibraryStatus } from './library-status';
 import { useOwnFoodRoutes } from './own-foods';
 import { PhrasePanel } from './phrase-panel';
 import type { Finder } from './use-finder';
@@ -54,7 +55,7 @@ export function SearchResults({ finder, findings, drinks, picking, onQuickAdd }:
       <FoodSections sections={sections.filter((section) => section.dishes)} picking={picking} />
       {phrase.length > 0 && <PhrasePanel finder={finder} phrase={phrase} />}
       <FoodSections sections={sections.filter((section) => section.foods)} picking={picking} />
-      {isName && !finder.pantry.library && <Loading />}
+      {isName && <LibraryStatus state={finder.pantry.libraryState} />}
       {isName && finder.pantry.library && sections.length + phrase.length === 0 && (
         <EmptyState icon={SearchX} title={t.search.nothingTitle} message={t.search.nothing} />
       )}

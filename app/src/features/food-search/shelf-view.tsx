@@ -1,4 +1,3 @@
-import type { Pantry } from '@tracker/core/logging/find-foods';
 import type { Occasion } from '@tracker/core/logging/habits';
 import { foodEntry } from '@tracker/core/logging/plate';
 import { sectionsOf, type Shelf } from '@tracker/core/logging/shelves';
@@ -7,17 +6,19 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Star from 'lucide-react-native/icons/star';
 import { useHabits } from '../../data/use-habits';
 import { useLocale } from '../../i18n/locale';
-import { EmptyState, Loading } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { FoodSections, type Picking } from './food-sections';
+import { LibraryStatus } from './library-status';
 import { NewFoodButtons } from './new-food-buttons';
+import type { Finder } from './use-finder';
 
 /** By then the user has found the field, and the room is better spent on their own foods. */
 const TIP_UNTIL_DISHES = 3;
 
 interface ShelfViewProps {
   shelf: Shelf;
-  pantry: Pantry;
+  pantry: Finder['pantry'];
   occasion: Occasion;
   picking: Picking;
 }
@@ -44,7 +45,7 @@ export function ShelfView({ shelf, pantry, occasion, picking }: ShelfViewProps) 
       {shelf === 'favourites' && isEmpty && (
         <EmptyState icon={Star} title={t.noFavouritesTitle} message={t.noFavourites} />
       )}
-      {!pantry.library && (shelf === 'suggested' || shelf === 'drinks') && <Loading />}
+      {(shelf === 'suggested' || shelf === 'drinks') && <LibraryStatus state={pantry.libraryState} />}
     </>
   );
 }

@@ -14,9 +14,9 @@ export function useFields<Fields extends object, Checked>(schema: z.ZodType<Chec
     set: (change: Partial<Fields>) => setEdited((earlier) => ({ ...(earlier ?? initial), ...change })),
     problemOf: (field: keyof Fields) =>
       tried ? error?.issues.find(({ path }) => path[0] === field) : undefined,
-    submit: <Result>(use: (checked: Checked) => Result) => {
+    submit: <Result>(onValid: (checked: Checked) => Result) => {
       setTried(true);
-      return checked === undefined ? undefined : use(checked);
+      return checked === undefined ? undefined : onValid(checked);
     },
   };
 }

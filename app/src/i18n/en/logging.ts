@@ -57,6 +57,8 @@ export const logging = {
     tipTitle: 'Type or dictate the whole meal',
     tipExample: '2 eggs, a slice of toast and 300 ml milk',
     tip: (example: string) => `Try “${example}”, or just a number for calories.`,
+    unreachable:
+      'The food list could not be loaded, so only your own dishes and foods are here. Open this screen again once you are online.',
     nothingTitle: 'No food by that name',
     nothing: 'Try a simpler word, or make it a food of your own.',
     create: (name: string) => `Create “${name}”`,
