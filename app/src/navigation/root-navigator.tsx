@@ -17,6 +17,9 @@ if (Platform.OS === 'web') enableScreens();
 const Tab = createBottomTabNavigator<TabParams>();
 const Root = createNativeStackNavigator<RootParams>();
 
+// Not a native modal: on iOS a page opened from one would land underneath it.
+const RISING = { animation: 'fade_from_bottom', animationDuration: 200, gestureEnabled: false } as const;
+
 function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -37,7 +40,7 @@ export function RootNavigator() {
           key={name}
           name={name as RouteName}
           component={component as ComponentType}
-          options={{ presentation: modal ? 'fullScreenModal' : 'card' }}
+          options={modal ? RISING : undefined}
         />
       ))}
     </Root.Navigator>
