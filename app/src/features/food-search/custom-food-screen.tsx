@@ -5,21 +5,19 @@ import {
   customFoodFields,
   customFoodSchema,
   doubtEnergy,
-  type EnergyDoubt,
 } from '@tracker/core/logging/custom-food';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useLocale, useMessages } from '../../i18n/locale';
+import { useMessages } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Loading } from '../../ui/empty-state';
-import { Row } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
+import { EnergyQuestion } from '../../ui/food/energy-question';
 import { Screen } from '../../ui/screen';
-import { CustomFoodInputs } from './custom-food-inputs';
+import { CustomFoodInputs } from '../../ui/food/custom-food-inputs';
 import { useOwnFoodEditor } from './own-foods';
 import { useEditedFood } from './use-edited-food';
-import { useFields } from './use-fields';
+import { useFields } from '../../ui/food/use-fields';
 
 export function CustomFoodScreen({ route: { params } }: ScreenProps<'CustomFood'>) {
   const t = useMessages().logging.customFood;
@@ -81,27 +79,5 @@ function CustomFoodForm({ foodRef, food, name = '', replyTo }: CustomFoodFormPro
       )}
       {editor.guard}
     </Screen>
-  );
-}
-
-interface EnergyQuestionProps {
-  typed: number | undefined;
-  doubt: EnergyDoubt;
-  onUse: (kcal: number) => void;
-  /** Absent when the typed energy is impossible, and not just odd. */
-  onKeep?: () => unknown;
-}
-
-function EnergyQuestion({ typed, doubt, onUse, onKeep }: EnergyQuestionProps) {
-  const { messages, format } = useLocale();
-  const t = messages.logging.customFood;
-  const meant = format.kcal(doubt.kcal);
-  return (
-    <Notice tone="caution" message={t.doubts[doubt.cause](meant)}>
-      <Row wrap>
-        <Button compact label={t.use(meant)} onPress={() => onUse(doubt.kcal)} />
-        {onKeep && <Button compact variant="plain" label={t.keep(format.kcal(typed))} onPress={onKeep} />}
-      </Row>
-    </Notice>
   );
 }

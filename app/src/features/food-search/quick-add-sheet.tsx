@@ -11,8 +11,8 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { MAIN_NUTRIENTS, NutrientInputs } from './nutrient-inputs';
-import { useFields } from './use-fields';
+import { MAIN_NUTRIENTS, NutrientInputs } from '../../ui/food/nutrient-inputs';
+import { useFields } from '../../ui/food/use-fields';
 
 interface QuickAddSheetProps {
   /** What was already typed into the search field. */

@@ -28,7 +28,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useOwnFoodEditor } from './own-foods';
 import { useEditedFood } from './use-edited-food';
-import { type Form, useFields } from './use-fields';
+import { type Form, useFields } from '../../ui/food/use-fields';
 
 type TypedRecipe = Omit<RecipeFields, 'servings'> & { servings: number | undefined };
 

@@ -3,18 +3,25 @@ import { MAX_GRAMS, MAX_NAME_LENGTH, MIN_GRAMS } from '@tracker/core/meals/meal-
 import type { NutrientKey } from '@tracker/core/nutrition/nutrients';
 import { useState } from 'react';
 import { useMessages } from '../../i18n/locale';
-import { Button } from '../../ui/button';
-import { Stack } from '../../ui/layout';
-import { List, SwitchRow } from '../../ui/list-row';
-import { NumberField } from '../../ui/number-field';
-import { Segmented } from '../../ui/segmented';
-import { TextField } from '../../ui/text-field';
+import { Button } from '../button';
+import { Stack } from '../layout';
+import { List, SwitchRow } from '../list-row';
+import { NumberField } from '../number-field';
+import { Segmented } from '../segmented';
+import { TextField } from '../text-field';
 import { MAIN_NUTRIENTS, NutrientInputs } from './nutrient-inputs';
 import type { Form } from './use-fields';
 
 const MORE_NUTRIENTS: NutrientKey[] = ['fiberG', 'sugarG', 'saturatedFatG', 'sodiumMg'];
 
-export function CustomFoodInputs({ form }: { form: Form<CustomFoodFields> }) {
+interface CustomFoodInputsProps {
+  form: Form<CustomFoodFields>;
+  /** Marks a value that is allowed but should be checked. */
+  cautionOf?: (field: keyof CustomFoodFields) => string | undefined;
+  namePlaceholder?: string;
+}
+
+export function CustomFoodInputs({ form, cautionOf, namePlaceholder }: CustomFoodInputsProps) {
   const { common, logging } = useMessages();
   const t = logging.customFood;
   const { values, set, problemOf } = form;
@@ -33,6 +40,7 @@ export function CustomFoodInputs({ form }: { form: Form<CustomFoodFields> }) {
       <TextField
         label={common.name}
         value={values.name}
+        placeholder={namePlaceholder}
         onChangeText={(name) => set({ name })}
         maxLength={MAX_NAME_LENGTH}
         error={errorOf('name', logging.nameNeeded)}
@@ -51,12 +59,14 @@ export function CustomFoodInputs({ form }: { form: Form<CustomFoodFields> }) {
         placeholder={values.basis === 'per100' ? logging.optional : undefined}
         unit={unit}
         value={values.serving}
+        caution={cautionOf?.('serving')}
         onChange={(serving) => set({ serving })}
         error={errorOf('serving', common.range(String(MIN_GRAMS), String(MAX_GRAMS), unit))}
       />
       <NutrientInputs
         keys={showsMore ? [...MAIN_NUTRIENTS, ...MORE_NUTRIENTS] : MAIN_NUTRIENTS}
         values={values}
+        cautionOf={cautionOf}
         onChange={set}
         errorOf={(key) => errorOf(key, t.numberNeeded)}
       />

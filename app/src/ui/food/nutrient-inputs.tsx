@@ -1,8 +1,8 @@
 import type { NutrientKey, Nutrients } from '@tracker/core/nutrition/nutrients';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/locale';
-import { Row } from '../../ui/layout';
-import { NumberField } from '../../ui/number-field';
+import { Row } from '../layout';
+import { NumberField } from '../number-field';
 
 export const MAIN_NUTRIENTS: NutrientKey[] = ['kcal', 'proteinG', 'fatG', 'carbsG'];
 
@@ -13,10 +13,18 @@ interface NutrientInputsProps {
   values: Nutrients;
   onChange: (change: Nutrients) => void;
   errorOf: (key: NutrientKey) => string | undefined;
+  cautionOf?: (key: NutrientKey) => string | undefined;
   autoFocus?: boolean;
 }
 
-export function NutrientInputs({ keys, values, onChange, errorOf, autoFocus }: NutrientInputsProps) {
+export function NutrientInputs({
+  keys,
+  values,
+  onChange,
+  errorOf,
+  cautionOf,
+  autoFocus,
+}: NutrientInputsProps) {
   const t = useMessages().common;
   return (
     <Row wrap gap="md" align="flex-start">
@@ -27,6 +35,7 @@ export function NutrientInputs({ keys, values, onChange, errorOf, autoFocus }: N
           unit={t.units[unitOf(key)]}
           value={values[key]}
           error={errorOf(key)}
+          caution={cautionOf?.(key)}
           autoFocus={autoFocus && index === 0}
           onChange={(amount) => onChange({ [key]: amount })}
           style={styles.field}
