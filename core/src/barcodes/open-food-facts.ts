@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { asPrinted, isDrink, type ProductDraft } from '../labels/label-fields.ts';
-import { MAIN_NUTRIENTS } from '../labels/parse-label.ts';
+import { MAIN_NUTRIENTS } from '../labels/main-nutrients.ts';
 import { doubtEnergy } from '../logging/custom-food.ts';
 import { KJ_PER_KCAL } from '../logging/quick-add.ts';
 import { gramsSchema, MAX_NAME_LENGTH } from '../meals/meal-item.ts';

@@ -1,7 +1,8 @@
 import { MAX_GRAMS, MIN_GRAMS } from '../meals/meal-item.ts';
 import { MAX_KCAL_PER_100G, NUTRIENT_KEYS, type Nutrients, scaleNutrients } from '../nutrition/nutrients.ts';
 import type { RecognizedItem } from '../recognition/contract.ts';
-import { type LabelReading, MAIN_NUTRIENTS } from './parse-label.ts';
+import { MAIN_NUTRIENTS } from './main-nutrients.ts';
+import type { LabelReading } from './parse-label.ts';
 
 const CONFIDENCE = { checked: 0.95, doubtful: 0.65, unbalanced: 0.3 };
 /** A spoon of oil, rounded as labels round it, comes to a little more than 100 g can hold. */

@@ -34,7 +34,8 @@ export const LABEL_WORDS = {
   other:
     'cholesterol colesterol calcium calcio iron potassium vitamin magnesium starch starke amidon almidon gluten ' +
     'lactose minerals servingsper servingper servesper portionsper netw poidsnet netto pesonet fullmenge makes',
-  serving: 'serving serve portion portie porcion porzione porcao porcja racion dose annos 每份',
+  serving:
+    'serving servsize serve portion portie porcion porzione porcao porcja porcji porci racion dose annos 每份',
 };
 
 export type RowKind = keyof typeof LABEL_WORDS;

@@ -1,8 +1,9 @@
 import { kcalFromMacros, NUTRIENT_KEYS, type NutrientKey, type Nutrients } from '../nutrition/nutrients.ts';
 import { type Basis, basisOf } from './basis.ts';
 import { least } from './least.ts';
-import { layoutsOf } from './rows.ts';
-import { findTable, MACROS, nutrientsOf, type Table } from './table.ts';
+import { MACROS, MAIN_NUTRIENTS } from './main-nutrients.ts';
+import { layoutsOf, levelled } from './rows.ts';
+import { type Column, findTable, nutrientsOf, type Table } from './table.ts';
 import type { TextLine } from './text-line.ts';
 import { tokensOf } from './tokens.ts';
 
@@ -21,13 +22,13 @@ export interface LabelReading {
   bounds: { left: number; top: number; right: number; bottom: number; lineHeight: number };
 }
 
-export const MAIN_NUTRIENTS = ['kcal', ...MACROS] as const;
 const MAX_LINES = 400;
+const MAX_LINES_TO_ENERGY = 8;
 const COST_OF_UNLIKELY_LAYOUT = 1;
 
 /** The nutrition table among the lines of a package, or undefined if fewer than two of its main values show. */
 export function parseLabel(allLines: readonly TextLine[]): LabelReading | undefined {
-  const lines = allLines.filter(({ height }) => height > 0).slice(0, MAX_LINES);
+  const lines = levelled(allLines.filter(({ height }) => height > 0).slice(0, MAX_LINES));
   const tokens = tokensOf(lines);
   const found = layoutsOf(lines, tokens).flatMap((rows, rank) => {
     const table = findTable(rows, tokens.amounts);
@@ -40,10 +41,13 @@ export function parseLabel(allLines: readonly TextLine[]): LabelReading | undefi
   const { column, printedPer, unit, serving } = basis;
   if (MAIN_NUTRIENTS.filter((key) => column.cells[key]).length < 2) return undefined;
 
-  const isSettled = best.rank === 0 && basis.isClear;
-  const doubtful: LabelField[] = NUTRIENT_KEYS.filter((key) => isDoubtful(key, basis, isSettled));
-  if (printedPer === 'serving' && (!serving || serving.faint)) doubtful.push('grams');
   const bounds = boundsOf(best.table);
+  const isSettled = best.rank === 0 && basis.isClear && hasOwnEnergy(column, best.table, bounds);
+  const isAskew = (key: NutrientKey) => best.table.rows.some((row) => row.name.kind === key && row.isAskew);
+  const doubtful: LabelField[] = NUTRIENT_KEYS.filter(
+    (key) => isAskew(key) || isDoubtful(key, basis, isSettled),
+  );
+  if (printedPer === 'serving' && (!serving || serving.faint)) doubtful.push('grams');
   return {
     values: completed(basis),
     printedPer,
@@ -53,6 +57,15 @@ export function parseLabel(allLines: readonly TextLine[]): LabelReading | undefi
     doubtful,
     bounds,
   };
+}
+
+/** An energy far from the macros, or one that fits two columns, checks nothing. */
+function hasOwnEnergy(column: Column, { columns }: Table, { top, lineHeight }: LabelReading['bounds']) {
+  const amount = column.cells.kcal?.amount;
+  const isShared = columns.some(
+    (other) => other !== column && other.balanced && other.cells.kcal?.amount === amount,
+  );
+  return !isShared && Math.abs((amount?.y ?? top) - top) <= MAX_LINES_TO_ENERGY * lineHeight;
 }
 
 function isDoubtful(key: NutrientKey, { column, twin }: Basis, isSettled: boolean) {

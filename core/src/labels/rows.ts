@@ -6,22 +6,31 @@ export interface Row {
   name: Name;
   /** Left to right, without percentages. */
   amounts: Amount[];
+  /** Its amounts are not level with it, so they may belong to a name that was not read. */
+  isAskew: boolean;
 }
+
+type Owners = Map<Amount, { name: Name; isLevel: boolean }>;
 
 /** In line heights: a name set in several languages can end a line or so from its amount. */
 const MAX_DRIFT = 1.6;
+const LEVEL = 0.7;
 const MAX_WIDTH = 40;
 const SHEARS = Array.from({ length: 21 }, (_, step) => (step - 10) * 0.012);
 const MAX_LAYOUTS = 3;
 
-/** Rows of a photographed label fan out and sag, so the slope at a spot is taken from the lines around it. */
-function slopeField(lines: readonly TextLine[]) {
-  const guides = lines.flatMap(({ glyphs }) => {
+/** The lines long enough to show a slope. */
+const guidesOf = (lines: readonly TextLine[]) =>
+  lines.flatMap(({ glyphs }) => {
     const [first, last] = [glyphs[0], glyphs.at(-1)];
     if (!first || !last || glyphs.length < 7 || last.x <= first.x) return [];
     const length = last.x - first.x;
     return { x: first.x + length / 2, y: (first.y + last.y) / 2, length, slope: (last.y - first.y) / length };
   });
+
+/** Rows of a photographed label fan out and sag, so the slope at a spot is taken from the lines around it. */
+function slopeField(lines: readonly TextLine[]) {
+  const guides = guidesOf(lines);
   return ({ x, y, height }: Spot) => {
     const weight = (guide: (typeof guides)[number]) =>
       guide.length ** 2 /
@@ -51,7 +60,7 @@ export function layoutsOf(lines: readonly TextLine[], { names, amounts }: Tokens
     .map((amount) => ({ amount, reaches: reachesOf(amount, names, slopeAt) }));
 
   const fits = SHEARS.map((shear) => {
-    const owners = new Map<Amount, Name>();
+    const owners: Owners = new Map();
     let misfit = Math.abs(shear) * 20;
     for (const { amount, reaches } of cells) {
       const drift = (reach: (typeof reaches)[number]) => Math.abs(reach.drift - shear * reach.across);
@@ -59,8 +68,9 @@ export function layoutsOf(lines: readonly TextLine[], { names, amounts }: Tokens
         reaches,
         (reach) => drift(reach) + 0.02 * reach.across + (reach.name.inProse ? 0.5 : 0),
       );
-      if (nearest && drift(nearest) <= MAX_DRIFT) owners.set(amount, nearest.name);
-      misfit += nearest ? Math.min(drift(nearest), 0.7) : 0;
+      if (nearest && drift(nearest) <= MAX_DRIFT)
+        owners.set(amount, { name: nearest.name, isLevel: drift(nearest) <= LEVEL });
+      misfit += nearest ? Math.min(drift(nearest), LEVEL) : 0;
     }
     return { owners, misfit };
   });
@@ -75,17 +85,42 @@ export function layoutsOf(lines: readonly TextLine[], { names, amounts }: Tokens
     .map(({ owners }) => names.map((name) => rowOf(name, amounts, owners)));
 }
 
-function rowOf(name: Name, all: Amount[], owners: Map<Amount, Name>): Row {
+function rowOf(name: Name, all: Amount[], owners: Owners): Row {
   const usable = all.filter(({ unit }) => unit !== 'other');
   const own = usable
-    .filter((amount) => (amount.after ?? owners.get(amount)) === name)
+    .filter((amount) => (amount.after ?? owners.get(amount)?.name) === name)
     .sort((a, b) => a.x - b.x);
-  if (own.length > 0) return { name, amounts: own };
+  const level = own.filter((amount) => amount.after ?? owners.get(amount)?.isLevel);
+  // Kilojoules and calories are often stacked beside one name.
+  if (own.length > 0)
+    return {
+      name,
+      amounts: level.length > 0 && name.kind !== 'energy' ? level : own,
+      isAskew: level.length === 0,
+    };
+
   // In running text the amount may open the next line.
-  const isNextLine = ({ x, y }: Amount) =>
-    x < name.left && y - name.y > 0.5 * name.height && y - name.y < 1.6 * name.height;
+  const opensNextLine = ({ x, y, after, inSentence }: Amount) =>
+    !after &&
+    !inSentence &&
+    x < name.left &&
+    y - name.y > 0.5 * name.height &&
+    y - name.y < 1.6 * name.height;
   return {
     name,
-    amounts: usable.filter((a) => !a.after && !a.inSentence && !owners.has(a) && isNextLine(a)).slice(0, 1),
+    amounts: usable.filter((amount) => opensNextLine(amount) && !owners.has(amount)).slice(0, 1),
+    isAskew: false,
   };
+}
+
+/** Takes out the slope that all lines share. */
+export function levelled(lines: readonly TextLine[]): TextLine[] {
+  const guides = guidesOf(lines);
+  const slope =
+    sumOf(guides, ({ length, slope }) => length * slope) / (sumOf(guides, ({ length }) => length) || 1);
+  const middle = sumOf(guides, ({ x }) => x) / (guides.length || 1);
+  return lines.map((line) => ({
+    ...line,
+    glyphs: line.glyphs.map((glyph) => ({ ...glyph, y: glyph.y - slope * (glyph.x - middle) })),
+  }));
 }

@@ -3,16 +3,24 @@ import { cellAt, type Value, valuesOf, weightsOf } from './cells.ts';
 import { energiesOf, type Energy } from './energies.ts';
 import { energyMismatch } from './energy-check.ts';
 import type { RowKind } from './label-words.ts';
+import { MACROS, MAIN_NUTRIENTS } from './main-nutrients.ts';
 import { least, sumOf } from './least.ts';
 import type { Row } from './rows.ts';
 import type { Amount } from './tokens.ts';
 
-export const MACROS = ['fatG', 'carbsG', 'proteinG'] as const;
 const MAX_ROWS_OF_A_KIND = 4;
 const MAX_COLUMNS = 4;
 const SODIUM_MG_PER_SALT_G = 400;
 /** What makes one reading of a table less likely than another. */
-const COST = { missing: 3, unbalanced: 3.5, mended: 1, prose: 1, perLine: 0.06 };
+const COST = {
+  missing: 3,
+  unbalanced: 3.5,
+  unchecked: 1.5,
+  secondGuess: 0.3,
+  mended: 1,
+  prose: 1,
+  perLine: 0.06,
+};
 
 export interface Column {
   x: number;
@@ -51,10 +59,8 @@ export function findTable(rows: readonly Row[], amounts: readonly Amount[]): Tab
     if (!widest) return [];
     const guide = weightsOf(widest).slice(0, MAX_COLUMNS);
     const columns = guide.map((_, index) => readColumn({ rows, macros, guide, index, energies }));
-    const scatter = sumOf(
-      macros,
-      (row) => COST.perLine * linesBetween(row, widest) + (row.name.inProse ? COST.prose : 0),
-    );
+    const span = Math.max(...macros.flatMap((row) => macros.map((other) => linesBetween(row, other))));
+    const scatter = COST.perLine * span + COST.prose * sumOf(macros, (row) => Number(row.name.inProse));
     return { rows: macros, columns, cost: scatter + Math.min(...columns.map(({ cost }) => cost)) };
   });
   return least(tables, ({ cost }) => cost);
@@ -74,58 +80,62 @@ interface ColumnPlace {
   energies: Energy[];
 }
 
-function readColumn(place: ColumnPlace): Column {
-  const { macros, guide, index, energies } = place;
-  const unitsArePrinted = macros.some((row) => row.amounts.some(({ unit }) => unit === 'g'));
-  const valuesIn = (row: Row | undefined) => {
-    const cell = row && cellAt(row, guide, index);
-    return cell ? valuesOf(cell, unitsArePrinted) : [undefined];
-  };
-  const nearest = (kind: RowKind) =>
-    valuesIn(
-      least(
-        rowsOfKind(place.rows, kind).filter((row) => isBeside(row, macros)),
-        (row) => sumOf(macros, (macro) => linesBetween(row, macro)),
-      ),
-    );
-  const [fiberG] = nearest('fiberG');
-  const [polyols] = nearest('polyols');
+function valuesIn(row: Row | undefined, { macros, guide, index }: ColumnPlace): (Value | undefined)[] {
+  const cell = row && cellAt(row, guide, index);
+  const unitsArePrinted = macros.some(({ amounts }) => amounts.some(({ unit }) => unit === 'g'));
+  return cell ? valuesOf(cell, unitsArePrinted) : [undefined];
+}
 
-  const options = MACROS.map((kind) => valuesIn(macros.find((row) => row.name.kind === kind)));
+/** The readings of a lesser nutrient, from its row among the macros'. */
+function lesserValues(kind: RowKind, place: ColumnPlace) {
+  const beside = rowsOfKind(place.rows, kind).filter((row) => isBeside(row, place.macros));
+  return valuesIn(
+    least(beside, (row) => sumOf(place.macros, (macro) => linesBetween(row, macro))),
+    place,
+  );
+}
+
+/** Tries each reading of the macros against each energy, and keeps what adds up with the least mending. */
+function readColumn(place: ColumnPlace): Column {
+  const [[fiberG], [polyols]] = [lesserValues('fiberG', place), lesserValues('polyols', place)];
+  const options = MACROS.map((kind) =>
+    valuesIn(
+      place.macros.find((row) => row.name.kind === kind),
+      place,
+    ),
+  );
   const readings = combinations(options).flatMap((picked) =>
-    [...energies, undefined].map((kcal) => {
+    [...place.energies, undefined].map((kcal) => {
       const [fatG, carbsG, proteinG] = picked;
       const cells = { kcal, fatG, carbsG, proteinG, fiberG };
       const found = [kcal, ...picked].filter((cell) => cell !== undefined);
       const values = nutrientsOf(cells);
       const mismatch = energyMismatch(values, polyols?.value);
-      const balanced = found.length === 4 && mismatch === 0;
-      // Alcohol and unread fibre leave a small mismatch, which is no reason to mend a figure.
-      const imbalance = kcal ? Math.min(1, (6 * mismatch) / (kcalFromMacros(values) + 20)) : 0;
       const cost =
-        COST.missing * (4 - found.length) +
-        (kcal ? COST.unbalanced * imbalance + energyDistance(kcal, place) : 1.5) +
+        COST.missing * (MAIN_NUTRIENTS.length - found.length) +
         COST.mended * sumOf(found, (cell) => Number(cell.mended)) +
-        0.3 *
-          sumOf(picked, (cell) =>
-            options.flatMap((own) => Math.max(0, own.indexOf(cell as never))).reduce((a, b) => a + b),
-          );
-      return { x: guide[index]!.x, cells, balanced, cost };
+        COST.secondGuess * options.filter(([likeliest], i) => picked[i] !== likeliest).length +
+        (kcal ? imbalanceCost(mismatch, values) + energyDistance(kcal, place) : COST.unchecked);
+      return { cells, cost, balanced: found.length === MAIN_NUTRIENTS.length && mismatch === 0 };
     }),
   );
-  const column = least(readings, ({ cost }) => cost)!;
+  const { cells, ...fit } = least(readings, ({ cost }) => cost)!;
   const partOf = (whole: Value | undefined, kind: RowKind) =>
-    nearest(kind).find((part) => part && whole && part.value <= whole.value + 0.5);
-  const parts = {
-    sugarG: partOf(column.cells.carbsG, 'sugarG'),
-    saturatedFatG: partOf(column.cells.fatG, 'saturatedFatG'),
-    sodiumMg: sodiumOf(nearest('sodiumMg')[0], nearest('salt')[0]),
+    lesserValues(kind, place).find((part) => part && whole && part.value <= whole.value + 0.5);
+  const lesser = {
+    sugarG: partOf(cells.carbsG, 'sugarG'),
+    saturatedFatG: partOf(cells.fatG, 'saturatedFatG'),
+    sodiumMg: sodiumOf(lesserValues('sodiumMg', place)[0], lesserValues('salt', place)[0]),
   };
-  return { ...column, cells: { ...column.cells, ...parts } };
+  return { ...fit, x: place.guide[place.index]!.x, cells: { ...cells, ...lesser } };
 }
 
+/** Alcohol and unread fibre leave a small mismatch, which is no reason to mend a figure. */
+const imbalanceCost = (mismatch: number, values: Nutrients) =>
+  mismatch === 0 ? 0 : COST.unbalanced * Math.min(1, 0.15 + (5 * mismatch) / (kcalFromMacros(values) + 20));
+
 const isBeside = (row: Row, macros: Row[]) =>
-  !row.name.inProse && macros.some((macro) => linesBetween(row, macro) < 5);
+  !row.name.inProse && !row.isAskew && macros.some((macro) => linesBetween(row, macro) < 5);
 
 function energyDistance({ amount, confirmed }: Energy, { macros, guide, index }: ColumnPlace) {
   const top = least(macros, ({ name }) => name.y)!.name;

@@ -59,6 +59,14 @@ function nameIn(line: TextLine, phrase: string, offset: number): Name | undefine
   };
 }
 
+/** "Per 1 cup (55 g)" gives a serving without using the word. */
+function servingIn(line: TextLine, phrase: string, { start, value }: PrintedAmount): Name | undefined {
+  if (value === 100 || phrase.length !== start || !/^\s*(per|pour|par|por|pro|je)\s*$/.test(phrase))
+    return undefined;
+  const { x, y } = line.glyphs[0]!;
+  return { kind: 'serving', inProse: false, left: x, x, y, height: line.height };
+}
+
 function placed(line: TextLine, { value, unit, digits, isLimit, digitsStart, end }: PrintedAmount) {
   const [first, last] = [line.glyphs[digitsStart]!, line.glyphs[end - 1]!];
   const faint = [...digits].some(
@@ -88,7 +96,7 @@ export function tokensOf(lines: readonly TextLine[]) {
     let after: Name | undefined;
     for (const printed of [...amountsIn(text), undefined]) {
       const phrase = text.slice(offset, printed?.start);
-      const name = nameIn(line, phrase, offset);
+      const name = nameIn(line, phrase, offset) ?? (printed && servingIn(line, phrase, printed));
       // A serving is described in words before its weight; a nutrient's amounts follow it directly.
       if (name || (letterCount(phrase) > 3 && after?.kind !== 'serving')) after = name;
       if (name) names.push(name);

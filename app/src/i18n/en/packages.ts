@@ -1,1 +1,47 @@
-export const packages = {};
+export const packages = {
+  title: 'Product',
+  unnamed: 'Packaged food',
+  unnamedWithCode: (lastDigits: string) => `Product ${lastDigits}`,
+  amount: 'Amount',
+  servings: (shown: string, count: number, amount: string) =>
+    `${shown} ${count > 1 ? 'servings' : 'serving'} · ${amount}`,
+  per100: (kcal: string, unit: string) => `${kcal} per 100 ${unit}`,
+  editValues: 'Edit values',
+  logged: (name: string) => `Logged ${name}`,
+  sources: {
+    label: 'Read from the label. Energy and macros agree.',
+    openFoodFacts: 'From Open Food Facts, under the Open Database License.',
+  },
+  check: {
+    title: 'Check the values',
+    notice: 'Compare the marked values with the package.',
+    field: 'Check this',
+    unread: 'Not read',
+    next: 'Continue',
+  },
+  unknown: {
+    title: 'New product',
+    message: 'Photograph its nutrition label once, and it is remembered for next time.',
+    code: (digits: string) => `Barcode ${digits}`,
+    photographLabel: 'Photograph the label',
+    typeValues: 'Type the values',
+    lookUp: 'Look up in Open Food Facts',
+    lookUpDetail: 'Sends this barcode to openfoodfacts.org.',
+    lookingUp: 'Asking Open Food Facts',
+    outcomes: {
+      unknown: 'Open Food Facts does not know this barcode.',
+      busy: 'Open Food Facts is busy. Try again in a minute.',
+      unreachable: 'Open Food Facts could not be reached. Check your connection.',
+    },
+  },
+  unread: {
+    labelTitle: 'The label could not be read',
+    label: 'Fill the frame with the nutrition table and avoid glare, or type the values.',
+    noOcr: 'This server is not set up to read labels. You can type the values.',
+    barcodeTitle: 'The barcode could not be read',
+    barcode: 'Take another photo, or type the digits under the bars.',
+    digits: 'Barcode digits',
+    wrongDigits: 'These digits are not a valid barcode. Check them against the package.',
+    retake: 'Take another photo',
+  },
+};

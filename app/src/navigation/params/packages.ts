@@ -1,5 +1,6 @@
 import type { LogTarget } from './log-target';
 
 export type PackagesParams = {
-  Product: LogTarget & { barcode: string };
+  /** A scanned `barcode`, or the photo of a package in `mealId`, or the label photographed for that barcode. */
+  Product: (LogTarget & { barcode?: string; mealId?: string }) | undefined;
 };

@@ -1,4 +1,5 @@
-import { type LabelReading, MAIN_NUTRIENTS, parseLabel } from '@tracker/core/labels/parse-label';
+import { MAIN_NUTRIENTS } from '@tracker/core/labels/main-nutrients';
+import { type LabelReading, parseLabel } from '@tracker/core/labels/parse-label';
 import type { TextLine } from '@tracker/core/labels/text-line';
 import {
   type LinePlace,

@@ -13,6 +13,7 @@ export interface PackageLook {
   side: 'label' | 'barcode' | 'front';
   mayShowLabel: boolean;
   mayShowBarcode: boolean;
+  mayShowFront: boolean;
   /** It looks more like shampoo, medicine or a book than like groceries. */
   seemsInedible: boolean;
 }
@@ -21,6 +22,7 @@ export const LOOK_OF_LABEL: PackageLook = {
   side: 'label',
   mayShowLabel: true,
   mayShowBarcode: false,
+  mayShowFront: false,
   seemsInedible: false,
 };
 
@@ -57,6 +59,7 @@ export function createGate() {
       side: !showsBack ? 'front' : logits.label >= logits.barcode ? 'label' : 'barcode',
       mayShowLabel: isClose(logits.label),
       mayShowBarcode: isClose(logits.barcode),
+      mayShowFront: !showsBack || logits.front > print - CLOSE_SECOND,
       seemsInedible: logitOf(inedible) > logits.front,
     };
   };

@@ -19,7 +19,8 @@ const PER_FAMILY = 2;
 const PLAUSIBLE_FOODS = 40;
 /** Logits by which a food may trail the likeliest and still lend its words to a branded name. */
 const PLAUSIBLE_WITHIN = 4;
-const BRAND_RARITY = 6;
+/** Brands are rarer than this, and words such as "smooth" or "pressed" commoner. */
+const BRAND_RARITY = 7;
 const COVERAGE = { offered: 0.6, leading: 0.85 };
 /** A front tells neither the exact recipe nor the amount eaten, so it is never High. */
 const MAX_CONFIDENCE = 0.75;
@@ -61,11 +62,15 @@ function brandedMatches(
     const missing = sum(() => 1) - covered;
     const hasBrand = words.some(
       ({ word, rarity, shown }) =>
-        shown >= 0.7 && rarity >= BRAND_RARITY && word.length >= 4 && !everyday.isFoodWord(word),
+        shown >= 0.6 &&
+        printed.has(word) &&
+        rarity >= BRAND_RARITY &&
+        word.length >= 4 &&
+        !everyday.isFoodWord(word),
     );
     const fits = Math.max(...words.map(({ word }) => implied.get(word) ?? 0));
     const score = sum(({ shown }) => shown) + 4 * fits - missing;
-    return { nameId, score, coverage: hasBrand && fits > 0 ? covered / (covered + missing) : 0 };
+    return { nameId, score, coverage: hasBrand && fits >= 0.5 ? covered / (covered + missing) : 0 };
   };
   return branded
     .match(printed)

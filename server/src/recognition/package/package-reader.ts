@@ -50,7 +50,8 @@ export function createPackageReader(ocrFolder: string, threads: number) {
       return { kind: 'label', name: UNNAMED, barcode, items: [labelItem(text.label, UNNAMED)] };
     const nothingRead = { name: '', items: [], ...(!reader && { lacksOcr: true }) };
     if (barcode) return { kind: 'barcode', barcode, ...nothingRead };
-    if (look.side !== 'front') return { kind: look.side, ...nothingRead };
+    const unread = look.side === 'front' ? undefined : { kind: look.side, ...nothingRead };
+    if (unread && !look.mayShowFront) return unread;
 
     const lines = text?.lines ?? (reader ? await readLargestPrint(reader, photo) : []);
     const { item, isNamed } = matchFront(
@@ -59,6 +60,7 @@ export function createPackageReader(ocrFolder: string, threads: number) {
       await (everyday ??= loadEverydayFoods()),
       () => (branded ??= loadBrandedFoods()),
     );
+    if (unread && !isNamed) return unread;
     return look.seemsInedible && !isNamed
       ? { kind: 'no-food', name: '', items: [] }
       : { kind: 'food', name: item.name, items: [item] };
