@@ -27,6 +27,7 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import lucide-react-native/icons/NAME, or every icon is bundled.',
         },
+        { name: 'date-fns', message: 'Import date-fns/NAME, or all of it is loaded.' },
       ],
     },
   },

@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from './app-root';
 import { openAppDiary } from './data/app-diary';
@@ -13,14 +12,12 @@ export function App() {
   // The diary opens meanwhile. Without the fonts, the system's will do.
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <ErrorBoundary>
-          <DiaryProvider open={openAppDiary} Gate={DiaryGate} loading={<Splash />}>
-            {fontsLoaded || fontError ? <AppRoot /> : <Splash />}
-          </DiaryProvider>
-        </ErrorBoundary>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <ErrorBoundary>
+        <DiaryProvider open={openAppDiary} Gate={DiaryGate} loading={<Splash />}>
+          {fontsLoaded || fontError ? <AppRoot /> : <Splash />}
+        </DiaryProvider>
+      </ErrorBoundary>
+    </SafeAreaProvider>
   );
 }

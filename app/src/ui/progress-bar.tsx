@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '../platform/reduced-motion';
 import { type ColorName, radius, useColors } from './theme';
 
 interface ProgressBarProps {
@@ -14,7 +15,7 @@ interface ProgressBarProps {
 
 export const toPercent = (share: number) => Math.round(Math.min(Math.max(share, 0), 1) * 1000) / 10;
 
-export const progressRole = (label: string, share: number) =>
+const progressRole = (label: string, share: number) =>
   ({
     accessible: true,
     role: 'progressbar',
@@ -26,15 +27,21 @@ export const progressRole = (label: string, share: number) =>
 
 export function ProgressBar({ label, share, color = 'action', height = 8, mark }: ProgressBarProps) {
   const colors = useColors();
-  const motion = { transitionProperty: 'width', transitionDuration: useReducedMotion() ? 0 : 300 } as const;
+  const percent = toPercent(share);
+  const duration = useReducedMotion() ? 0 : 250;
+  const [filled] = useState(() => new Animated.Value(percent));
+  const width = filled.interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'] });
+  useEffect(() => {
+    const glide = Animated.timing(filled, { toValue: percent, duration, useNativeDriver: false });
+    glide.start();
+    return glide.stop;
+  }, [filled, percent, duration]);
   return (
     <View
       {...progressRole(label, share)}
       style={[styles.track, { height, backgroundColor: `${colors[color]}2E` }]}
     >
-      <Animated.View
-        style={[styles.fill, motion, { width: `${toPercent(share)}%`, backgroundColor: colors[color] }]}
-      />
+      <Animated.View style={[styles.fill, { width, backgroundColor: colors[color] }]} />
       {mark !== undefined && (
         <View style={[styles.mark, { left: `${toPercent(mark)}%`, backgroundColor: colors.ink }]} />
       )}

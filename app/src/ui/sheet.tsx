@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../i18n/locale';
+import { useReducedMotion } from '../platform/reduced-motion';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';

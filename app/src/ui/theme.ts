@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -62,7 +63,14 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-export const useIsDark = () => useColorScheme() === 'dark';
+function onSchemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+// The web's useColorScheme resubscribes on each render, and can miss a change.
+export const useIsDark = () =>
+  useSyncExternalStore(onSchemeChange, () => Appearance.getColorScheme() === 'dark');
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -1,4 +1,4 @@
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import type { ReminderSettings } from '../settings/settings.ts';
 import { minutesOf, momentAt, shiftDate, toLocalDate } from '../time/local-time.ts';
 import type { Drink } from '../water/drinks.ts';

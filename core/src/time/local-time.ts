@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, format, formatISO, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 /** A calendar day on the user's own clock: YYYY-MM-DD. */

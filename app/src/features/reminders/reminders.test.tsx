@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { logWater } from '../../data/actions/log-water';
 import { resumeAt, setClock } from '../../testing/clock';
 import { phone } from '../../testing/fake-notifications';
