@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { ImportError } from './problems.ts';
 import type { Ask } from './questions.ts';
 

@@ -35,7 +35,9 @@ export function sittingsOf(foods: readonly Keyed<FoodEntry>[]): Sitting[] {
   const sittings: Sitting[] = [];
   const open = new Map<string, Sitting>();
   const minutes = ({ time }: FoodEntry) => (time ? minutesOf(time) : -SAME_MEAL_MINUTES - 1);
-  for (const food of [...foods].sort((a, b) => minutes(a) - minutes(b))) {
+  for (const food of [...foods].sort(
+    (a, b) => Date.parse(a.date) - Date.parse(b.date) || minutes(a) - minutes(b),
+  )) {
     const group = `${food.date}|${normalizeName(food.meal ?? '')}`;
     const sitting = open.get(group);
     if (sitting && minutes(food) - minutes(sitting.at(-1)!) <= SAME_MEAL_MINUTES) sitting.push(food);

@@ -46,8 +46,7 @@ function unzip(bytes: Uint8Array, wanted: RegExp): Unzipped {
         if (++count > MAX_ZIP_ENTRIES) throw new ImportError('tooManyFiles', MAX_ZIP_ENTRIES);
         // macOS adds a hidden "._" twin of each file.
         if (!wanted.test(entry.name) || /(^|\/)\._/.test(entry.name)) return false;
-        // fflate reports a size of 2 GB or more as negative.
-        size += Math.max(entry.originalSize >>> 0, entry.size >>> 0);
+        size += Math.max(entry.originalSize, entry.size);
         if (size > MAX_FILE_BYTES) throw new ImportError('tooLarge', MAX_FILE_MB);
         return true;
       },

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { mealSchema } from '../meals/meal.ts';
@@ -95,9 +96,9 @@ describe('refusals', () => {
 
   it('refuses an oversized file, and a small zip that would unpack into one', async () => {
     expect(await problemOf(new Uint8Array(MAX_FILE_BYTES + 1))).toBe('tooLarge');
-    const bomb = zip.slice();
-    const directory = Buffer.from(bomb).indexOf('PK\x01\x02');
-    new DataView(bomb.buffer).setUint32(directory + 24, 3_000_000_000, true);
+    const bomb = zipOf({ 'a.csv': randomBytes(250_000) });
+    const directory = Buffer.from(bomb).lastIndexOf('PK\x01\x02');
+    new DataView(bomb.buffer).setUint32(directory + 24, MAX_FILE_BYTES + 1, true);
     expect(await problemOf(bomb)).toBe('tooLarge');
   });
 });

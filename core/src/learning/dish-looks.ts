@@ -1,8 +1,8 @@
 import type { Dish } from '../dishes/dish.ts';
 import type { Fingerprint } from '../recognition/contract.ts';
-import { comparable, directionOf, dot, toUnit } from './fingerprint.ts';
+import { comparable, directionOf, dot, likeness, toUnit } from './fingerprint.ts';
 
-/** The mean of a dish's fingerprints, which says more than any one: angle and light cancel out. */
+/** The mean of a dish's fingerprints says more than any one of them, since angle and light cancel out. */
 function meanOf(fingerprints: readonly Fingerprint[]) {
   const [first, ...others] = fingerprints.map(directionOf);
   if (!first || others.length === 0) return first;
@@ -22,18 +22,28 @@ function lookOf(dish: Dish, like: Fingerprint) {
   return mean;
 }
 
-export function lookalikes(photo: Fingerprint | undefined, dishes: readonly Dish[]) {
-  /** Undefined for a dish with no fingerprint by the same model. */
-  function of(dish: Dish) {
-    const look = photo && lookOf(dish, photo);
-    return look && dot(look, directionOf(photo));
+/**
+ * How like a dish a photo is: like its mean look or, as after a merge of two looks, like one of its photos.
+ * Undefined for a dish with no fingerprint by the same model.
+ */
+export function likenessToDish(photo: Fingerprint | undefined, dish: Dish) {
+  const mean = photo && lookOf(dish, photo);
+  return (
+    mean && Math.max(dot(mean, directionOf(photo)), ...dish.fingerprints.map((it) => likeness(it, photo)))
+  );
+}
+
+/** The dishes whose mean look is closest, of those that reach `least`. */
+export function lookalikes(photo: Fingerprint, dishes: readonly Dish[], count: number, least: number) {
+  const direction = directionOf(photo);
+  const close: { dish: Dish; cosine: number }[] = [];
+  for (const dish of dishes) {
+    const mean = lookOf(dish, photo);
+    const cosine = mean ? dot(mean, direction) : -1;
+    if (cosine >= least) close.push({ dish, cosine });
   }
-  const closest = (count: number, least: number) =>
-    dishes
-      .map((dish) => ({ dish, likeness: of(dish) ?? -1 }))
-      .filter(({ likeness }) => likeness >= least)
-      .sort((a, b) => b.likeness - a.likeness)
-      .slice(0, count)
-      .map(({ dish }) => dish);
-  return { of, closest };
+  return close
+    .sort((a, b) => b.cosine - a.cosine)
+    .slice(0, count)
+    .map(({ dish }) => dish);
 }

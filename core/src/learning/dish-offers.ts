@@ -2,7 +2,7 @@ import type { Dish } from '../dishes/dish.ts';
 import { dishScore } from '../dishes/dish-score.ts';
 import { matchDish } from '../dishes/match-dish.ts';
 import type { Meal } from '../meals/meal.ts';
-import { lookalikes } from './dish-looks.ts';
+import { likenessToDish, lookalikes } from './dish-looks.ts';
 
 export const MAX_OFFERS = 3;
 /** Among weighed cafeteria plates, three in four photos this like an earlier one show the same foods. */
@@ -25,12 +25,12 @@ export function offerDishes(
   meal: Pick<Meal, 'name' | 'items' | 'fingerprint'>,
   dishes: readonly Dish[],
 ): DishOffer[] {
-  const likenesses = lookalikes(meal.fingerprint, dishes);
+  const alike = meal.fingerprint ? lookalikes(meal.fingerprint, dishes, SHORTLIST, LEAST_LIKENESS) : [];
   const named = new Set(matchDish(meal, dishes).map(({ dish }) => dish));
-  const offers = [...new Set([...likenesses.closest(SHORTLIST, LEAST_LIKENESS), ...named])]
+  const offers = [...new Set([...alike, ...named])]
     .map((dish) => {
       // A dish that was never photographed has only its name and items, and they matched.
-      const look = likenesses.of(dish) ?? LIKELY_LIKENESS;
+      const look = likenessToDish(meal.fingerprint, dish) ?? LIKELY_LIKENESS;
       const score = look + NAME_WEIGHT * dishScore(meal, dish);
       return { dish, score, likely: named.has(dish) || look >= LIKELY_LIKENESS };
     })

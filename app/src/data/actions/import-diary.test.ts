@@ -94,7 +94,7 @@ it('undoes one import and nothing else, and can then import it again', async () 
 });
 
 it('finishes an import that was cut short when the file is imported again', async () => {
-  const rows = Array.from({ length: 700 }, (_, day) => `${shiftDate('2020-01-01', day)},Lunch,500`);
+  const rows = Array.from({ length: 1100 }, (_, day) => `${shiftDate('2020-01-01', day)},Lunch,500`);
   const file = ['Date,Meal,Calories', ...rows].join('\n');
   const onProgress = () => {
     throw new Error('killed');
@@ -102,8 +102,8 @@ it('finishes an import that was cut short when the file is imported again', asyn
   await expect(bring(file, { onProgress })).rejects.toThrow('killed');
   const [partial] = await diary.imports.all();
   expect(await diary.meals.count()).toBe(partial.meals);
-  expect(sizeOf((await preview(file)).plan)).toBe(700 - partial.meals);
+  expect(sizeOf((await preview(file)).plan)).toBe(1100 - partial.meals);
 
   await bring(file);
-  expect(await diary.meals.count()).toBe(700);
+  expect(await diary.meals.count()).toBe(1100);
 });

@@ -6,7 +6,7 @@ import { toTimestamp } from '@tracker/core/time/local-time';
 import type { Diary, Transaction } from '../diary';
 
 /** Small enough for the screen to stay alive and a meal logged meanwhile not to wait. */
-const RECORDS_PER_STEP = 500;
+const RECORDS_PER_STEP = 1000;
 const KINDS = ['meals', 'water', 'weights'] as const;
 
 type Progress = (share: number) => void;
@@ -59,7 +59,12 @@ export async function importDiary(
   { fileName, names, onProgress }: ImportOptions,
 ) {
   const { plan } = await previewImport(diary, read);
-  const stamp = { now: diary.now(), newId: diary.newId };
+  // Ids and dates both rise, so that each step rewrites a few neighbouring index pages and not all of them.
+  const ids = plan.meals
+    .map(() => diary.newId())
+    .sort()
+    .reverse();
+  const stamp = { now: diary.now(), newId: () => ids.pop()! };
   const [importId, importedAt] = [diary.newId(), toTimestamp(stamp.now)];
   let batch: ImportBatch = {
     id: importId,
@@ -104,7 +109,7 @@ export async function undoImport(diary: Diary, importId: string, onProgress?: Pr
   const removals = await Promise.all(
     KINDS.map(async (kind) => {
       const ids = (await diary[kind].fromImport(importId)).map(({ id }) => id);
-      return stepsOf(ids).map((step) => (tx: Transaction) => tx[kind].remove(step));
+      return stepsOf(ids.sort()).map((step) => (tx: Transaction) => tx[kind].remove(step));
     }),
   );
   await runSteps(diary, [...removals.flat(), (tx) => tx.imports.remove(importId)], onProgress);
