@@ -25,7 +25,7 @@ describe('search', () => {
     ['creme brulee', 'Crème brûlée'],
     ['chocolate milk', 'Chocolate milk'],
     ['milk chocolate', 'Milk chocolate'],
-    ['big mac', 'Big Mac (McDonalds)'],
+    ['gjetost', 'Cheese, gjetost'],
   ])('"%s" gives %s first', (query, name) => {
     expect(namesFor(query)[0]).toBe(name);
   });

@@ -17,7 +17,7 @@ const WORDS: Record<
   en: {
     counts:
       'one two three four five six seven eight nine ten eleven twelve fifteen twenty thirty forty fifty',
-    scales: 'a/an half third/thirds quarter/quarters couple/pair few dozen hundred',
+    scales: 'a/an half third/thirds quarter/quarters couple/pair/double few dozen hundred',
     others: {
       thirteen: 13,
       fourteen: 14,

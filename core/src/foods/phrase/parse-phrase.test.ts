@@ -41,6 +41,9 @@ describe('amounts', () => {
     ['two 330 ml cans of water', 'water 660'],
     ['2 slices bread (60 g)', 'bread 60'],
     ['rice, 200 g', 'rice 200'],
+    ['a splash of water', 'water 30'],
+    ['a double espresso', 'espresso 60'],
+    ['200 rice and 30 almonds', 'rice 200, almonds 36'],
     ['3 egg omelette', 'omelette 183'],
   ])('%s', (text, items) => expect(read(text)).toBe(items));
 
@@ -60,6 +63,10 @@ describe('where one food ends and the next begins', () => {
     ['egg on toast', 'egg 50, toast 27'],
     ['rice 200g chicken 150g', 'rice 200, chicken 150'],
     ['2 eggs 1 banana 100ml 2% milk', 'egg 100, banana 118, semi-skimmed-milk 103'],
+    ['an apple a banana', 'apple 182, banana 118'],
+    ['2 big macs', 'big-mac 430'],
+    ['a strawberry muffin', 'muffin 110'],
+    ['150 g lean steak', 'steak 150'],
     ['two eggs one banana', 'egg 100, banana 118'],
     ['banana\napple', 'banana 118, apple 182'],
     ['For breakfast I had a banana. Tea without sugar', 'banana 118, tea 240'],
@@ -75,6 +82,7 @@ describe('what it cannot read comes back as typed, beside the rest', () => {
   test.each([
     ['2 blorps and an apple', '? 2 blorps, apple 182'],
     ['6 kg rice', '? 6 kg rice'],
+    ['200 kcal of cake', '? 200 kcal of cake'],
     ['0 eggs', '? 0 eggs'],
     ['1/0 apple', '? 1/0 apple'],
     ['1.2.3 apples', '? 1.2.3 apples'],
@@ -119,6 +127,10 @@ describe('what it cannot read comes back as typed, beside the rest', () => {
   });
 });
 
+test('a word such as raw is never passed over for the everyday, cooked food', () => {
+  expect(english.parsePhrase('200 g raw cod')[0].food.name).toMatch(/cod.*raw/);
+});
+
 test('the user’s own foods win, with their own portions and names', () => {
   const own = (name, label, grams) => ({ foodRef: name, name, per100g: {}, portions: [{ label, grams }] });
   const foods = [own('Granola', 'bowl', 70), own('Ham and leek pie', 'slice', 180)];
@@ -141,6 +153,7 @@ describe.each([
     'de',
     [
       ['2 Eier, eine Scheibe Toast und 300 ml Milch', 'egg 100, toast 27, milk 309'],
+      ['ein Stück Pflaumenkuchen', 'cake 115'],
       ['ein halber Apfel, anderthalb Bananen', 'apple 91, banana 177'],
       ['200g Hähnchenbrust mit 2 EL Olivenöl', 'chicken-breast 200, olive-oil 27'],
     ],

@@ -1,7 +1,8 @@
 import { MAX_GRAMS, MIN_GRAMS } from '../../meals/meal-item.ts';
 import type { Language } from '../../settings/language.ts';
 import type { Food } from '../food.ts';
-import { type FoodFinder, isConvincing } from '../food-finder.ts';
+import type { FoodFinder } from '../food-finder.ts';
+import { chooseFood } from './choose-food.ts';
 import { type PhrasePart, splitPhrase } from './split-phrase.ts';
 import { weigh } from './weigh.ts';
 
@@ -18,24 +19,19 @@ export interface PhraseItem {
 
 /** Far above a dictated day of meals. What lies beyond comes back as one item that was not understood. */
 export const MAX_PHRASE_LENGTH = 2000;
-const CANDIDATES = 5;
 
-function toItem({ text, name, amount }: PhrasePart, finders: readonly FoodFinder[]): PhraseItem {
-  const matches = finders
-    .flatMap((finder) => finder.match(name, CANDIDATES))
-    .sort((a, b) => b.found - a.found || b.score - a.score);
-  const foods = [...new Map(matches.map(({ item }) => [item.foodRef, item])).values()].slice(0, CANDIDATES);
+function toItem(
+  { text, name, amount }: PhrasePart,
+  language: Language,
+  finders: readonly FoodFinder[],
+): PhraseItem {
+  const { food, others } = chooseFood(name, language, finders);
   const stated = amount.measures.length > 0;
-  const food = matches.find(isConvincing)?.item;
-  const grams = food ? weigh(food, amount) : NaN;
-  if (!food || !(grams > 0 && grams <= MAX_GRAMS)) return { text, stated, alternatives: foods };
-  return {
-    text,
-    stated,
-    food,
-    grams: Math.max(MIN_GRAMS, Math.round(grams * 10) / 10),
-    alternatives: foods.filter(({ foodRef }) => foodRef !== food.foodRef),
-  };
+  if (!food) return { text, stated, alternatives: others };
+  const grams = weigh(food, amount);
+  return grams > 0 && grams <= MAX_GRAMS
+    ? { text, stated, food, grams: Math.max(MIN_GRAMS, Math.round(grams * 10) / 10), alternatives: others }
+    : { text, stated, alternatives: [food, ...others] };
 }
 
 /** "2 eggs, a slice of toast and 300 ml milk" as three weighed foods. */
@@ -45,7 +41,7 @@ export function parsePhrase(text: string, language: Language, finders: readonly 
   const parts = splitPhrase(text.slice(0, cut), language, (words) =>
     finders.some((finder) => finder.isName(words)),
   );
-  const items = parts.map((part) => toItem(part, finders));
+  const items = parts.map((part) => toItem(part, language, finders));
   const rest = text.slice(cut).trim();
   return rest ? [...items, { text: rest, stated: false, alternatives: [] }] : items;
 }

@@ -64,12 +64,9 @@ export function splitPhrase(text: string, language: Language, isName: IsName): P
   function startsAmount(index: number) {
     const { word = '', value } = tokens[index] ?? {};
     if (value !== undefined || (word === 'x' && tokens[index + 1]?.value !== undefined)) return true;
-    // "a" is too common inside names to start a new item, and a size only trails in Spanish.
-    return (
-      (numberWords.get(word)?.value ?? 1) !== 1 ||
-      word === 'one' ||
-      (SIZES.has(word) && endsItem(tokens[index + 1]))
-    );
+    // In Spanish and French "a" is a preposition, and a size may follow its food.
+    if (numberWords.has(word)) return word !== 'a' || language === 'en';
+    return SIZES.has(word) && endsItem(tokens[index + 1]);
   }
 
   function unknownNameEnd(from: number) {

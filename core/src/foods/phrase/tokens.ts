@@ -23,6 +23,8 @@ const ASIDES = '(?:for|at) (?:breakfast|lunch|dinner|a snack)|on the side|on top
 /** The first pattern that fits wins. A word is given where several spellings make one token. */
 const PATTERNS: [kind: 'number' | 'range' | 'chinese' | 'text' | 'mark', pattern: string, word?: string][] = [
   ['text', String.raw`\d+(?:[.,]\d+)?\s?%`],
+  // Energy is not an amount of food, so the item is handed back.
+  ['number', String.raw`\d+\s?(?:k?cals?|[ck]alor\p{L}+|kj)(?!\p{L})`, 'NaN'],
   ['range', String.raw`\d+\s?(?:[-–]|to|or)\s?\d+(?![\d/.,])`],
   ['number', String.raw`\d+\s?[/⁄]\s?\d+|[¼-¾⅐-⅞]|[\d０-９]+(?:[.,]\d+)*|(?<![\p{L}\d])\.\d+`],
   ['number', String.raw`\b(?:and a half|y medi[oa]|et demie?)(?!\p{L})`, '1/2'],

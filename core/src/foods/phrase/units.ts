@@ -13,6 +13,9 @@ const SPELLINGS: [Unit, string][] = [
   [{ grams: 50 }, '两'],
   // As in "3 egg omelette".
   [{ grams: 61 }, 'eggsworth'],
+  [{ grams: 0.5 }, 'pinch pinches pizca prise pincee'],
+  [{ grams: 10 }, 'knob pat drizzle chorrito klecks'],
+  [{ ml: 30 }, 'splash dollop dollops sip chorro schuss schluck nuage'],
   [{ ml: 1 }, 'ml mls cc milliliter milliliters millilitre millilitres mililitro mililitros 毫升'],
   [{ ml: 10 }, 'cl'],
   [{ ml: 100 }, 'dl'],
@@ -22,11 +25,11 @@ const SPELLINGS: [Unit, string][] = [
   [{ ml: 500 }, 'pint pints pinta pintas pinte pintes'],
   [
     { portion: 'serving' },
-    'serving servings portion portions plate plates helping helpings side order pot pots tub bag bags pack packs packet packets racion raciones porcion porciones plato platos portionen teller becher packung assiette assiettes 份 盘 包 袋 盒',
+    'serving servings portion portions plate plates helping helpings bar bars side order pot pots tub bag bags pack packs packet packets racion raciones porcion porciones plato platos portionen teller becher packung assiette assiettes 份 盘 包 袋 盒',
   ],
   [
     { portion: 'piece' },
-    'piece pieces pc pcs bar bars square squares clove cloves fillet fillets link links stick sticks unidad unidades pieza piezas trozo trozos diente dientes stuck stucke stk riegel zehe zehen morceau morceaux carre carres gousse gousses 个 只 根 颗 粒 条 块 枚 张 串 瓣',
+    'piece pieces pc pcs square squares clove cloves fillet fillets link links stalk stalks unidad unidades pieza piezas trozo trozos diente dientes stuck stucke stk riegel zehe zehen morceau morceaux carre carres gousse gousses 个 只 根 颗 粒 条 块 枚 张 串 瓣',
   ],
   [
     { portion: 'slice' },

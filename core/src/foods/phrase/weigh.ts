@@ -13,6 +13,8 @@ const GRAMS_IN: Partial<Record<PortionUnit, number>> = { handful: 30, scoop: 60 
 const USUAL_GRAMS_PER_ML = 0.75;
 /** "3 bacon" counts slices, while "2 pizzas" does not. */
 const MAX_COUNTED_SLICE_GRAMS = 30;
+/** "200 rice" leaves out its unit, while "30 almonds" counts. */
+const BARE_GRAMS = { min: 25, ifHeavierThan: 1500 };
 const ML_PER_GRAM_OF_OUNCE = 29.57 / 28.35;
 
 /** Reads a label in any of our languages, and USDA's "cup, chopped". */
@@ -73,5 +75,7 @@ export function weigh(food: Food, { measures, size = 'medium' }: Amount): number
   if (stated) return (before?.unit ? stated.count : count) * gramsOfUnit(food, stated.unit);
   const one =
     measures.length > 0 ? gramsOfUnit(food, measures.find(({ unit }) => unit)?.unit) : usualGrams(food);
-  return count * one * SIZE_FACTOR[size];
+  const isGrams =
+    count >= BARE_GRAMS.min && count * one > BARE_GRAMS.ifHeavierThan && !measures.some(({ unit }) => unit);
+  return isGrams ? count : count * one * SIZE_FACTOR[size];
 }

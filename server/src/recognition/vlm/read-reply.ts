@@ -1,4 +1,4 @@
-import { MAX_GRAMS, gramsSchema, nameSchema } from '@tracker/core/meals/meal-item';
+import { gramsSchema, nameSchema } from '@tracker/core/meals/meal-item';
 import { parseDecimal } from '@tracker/core/text/decimal';
 import { z } from 'zod';
 import { MAX_ITEMS } from './prompt.ts';
@@ -39,7 +39,5 @@ export function readReply(reply: string): Sighting[] {
   if (countOf(text, '[') > countOf(text, ']')) throw new VlmFailure('its reply was cut off');
   const sightings = (text.match(FLAT_OBJECT) ?? []).flatMap(sightingIn).slice(0, MAX_ITEMS);
   if (sightings.length === 0) throw new VlmFailure('its reply listed no food');
-  if (sightings.reduce((sum, { grams }) => sum + grams, 0) > MAX_GRAMS)
-    throw new VlmFailure('its weights were not those of a meal');
   return sightings;
 }

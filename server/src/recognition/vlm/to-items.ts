@@ -8,6 +8,8 @@ import { VlmFailure } from './vlm-failure.ts';
 /** A model's own confidence says little, so it is judged by whether the default engine saw the same. */
 const CONFIDENCE = { sameFood: 0.85, similarFood: 0.65, alone: 0.45, unknownFood: 0.2 };
 const MAX_ALTERNATIVES = 4;
+/** The default engine is not this far off, while a small model will call a croissant 10 g. */
+const MAX_WEIGHT_RATIO = 3;
 
 /** In "salmon with lemon and dill", the food comes first. */
 const withoutTrimmings = (name: string) => name.split(/ (?:with|in|on|topped) |[,(]/i)[0] ?? name;
@@ -57,6 +59,16 @@ function alternativesTo(food: Food, grams: number, seen: readonly RecognizedItem
     .map((other) => candidateOf(other, grams));
 }
 
+const weightOf = (foods: readonly { grams: number }[]) => foods.reduce((sum, { grams }) => sum + grams, 0);
+
+function checked(items: RecognizedItem[], seen: readonly RecognizedItem[]) {
+  if (!items.some(({ foodRef }) => foodRef)) throw new VlmFailure('it named no food that the table has');
+  const ratio = weightOf(items) / weightOf(seen);
+  if (Math.max(ratio, 1 / ratio) > MAX_WEIGHT_RATIO)
+    throw new VlmFailure('its weights did not fit the photo');
+  return items;
+}
+
 /**
  * Gives the model's foods our names and nutrients. `seen` is what the default engine found. A food that
  * the table lacks is kept without nutrients, which the app asks the user to complete.
@@ -86,7 +98,5 @@ export function toItems(
         : { name: sighting.name, grams, confidence: CONFIDENCE.unknownFood, alternatives: [] },
     );
   }
-  if (![...items.values()].some(({ foodRef }) => foodRef))
-    throw new VlmFailure('it named no food that the table has');
-  return [...items.values()];
+  return checked([...items.values()], seen);
 }

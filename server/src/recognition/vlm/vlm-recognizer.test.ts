@@ -175,6 +175,7 @@ describe('the default engine answers', () => {
     ['an empty list', '{"items": []}', 'listed no food'],
     ['only unknown names', listOf(['Zxqvort', 30]), 'named no food'],
     ['absurd weights', listOf(['rice', 4000], ['egg', 4000]), 'weights'],
+    ['a crumb of a weight', listOf(['croissant', 10]), 'weights'],
     ['an error status', (response) => response.writeHead(500).end('{"error":"private"}'), 'status 500'],
     ['a web page', (response) => response.end('<html>private</html>'), 'OpenAI format'],
     ['a dropped connection', (response) => response.destroy(), 'could not be reached'],
