@@ -1,42 +1,57 @@
 import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
+import { normalizeName } from '@tracker/core/text/normalize';
 
-const foodPrompt = (name: string) => `a photo of ${name.toLowerCase()}, a type of food.`;
+const photoOf = (thing: string) => `a photo of ${thing}.`;
+export const namePrompt = (name: string) => photoOf(`${name.toLowerCase()}, a type of food`);
+export const foodPrompt = (food: CatalogueFood) => namePrompt(food.look ?? food.name);
 
-export const foodPrompts = (food: CatalogueFood) => [foodPrompt(food.look ?? food.name)];
+/** Synonyms that keep a word of the name and add another, as "cheese pizza" does for "Pizza". */
+export function fullerNames({ name, synonyms, role }: CatalogueFood) {
+  const words = normalizeName(name).split(' ');
+  const isFuller = (other: string[]) =>
+    other.length >= words.length && other.some((word) => words.includes(word));
+  return role === 'main' ? synonyms.filter((synonym) => isFuller(normalizeName(synonym).split(' '))) : [];
+}
 
-export const NON_FOOD_PROMPTS = [
-  'a person',
-  'a selfie',
-  'a dog',
-  'a cat',
-  'a bird',
-  'a wild animal',
-  'an insect',
-  'a reptile',
-  'a fish swimming underwater',
-  'a car',
-  'a vehicle',
-  'a boat',
-  'a building',
-  'a street',
-  'a landscape',
-  'a room',
-  'furniture',
-  'clothing',
-  'shoes',
-  'a tool',
-  'a machine',
-  'an electronic device',
-  'a screen',
-  'a document',
-  'a toy',
-  'a musical instrument',
-  'sports equipment',
-  'a flower',
-  'a plant',
-  'an empty plate',
-  'a household object',
-  'a blank wall',
-  'a plain colour',
-  'random noise',
-].map((thing) => `a photo of ${thing}.`);
+const list = (things: string) => things.split(/,\s+/).map(photoOf);
+
+export const NON_FOOD_PROMPTS =
+  list(`a person, a selfie, a dog, a cat, a bird, a wild animal, an insect, a reptile,
+  a fish swimming underwater, an underwater scene, a pet, a farm animal, a car, a vehicle, an aircraft, a boat,
+  a building, a street, a landscape, a room, furniture, clothing, shoes, a tool, a machine, a kitchen appliance,
+  an electronic device, a screen, a document, a book, a toy, a musical instrument, sports equipment, a flower,
+  a plant, cosmetics, an empty plate, a household object, a blank wall, a plain colour, random noise`);
+
+const COUNTED = [
+  ['apple', 'apples'],
+  ['cookie', 'cookies'],
+  ['slice of pizza', 'slices of pizza'],
+  ['egg', 'eggs'],
+  ['dumpling', 'dumplings'],
+  ['sausage', 'sausages'],
+] as const;
+const NUMBERS = ['one', 'two', 'three', 'four', 'six'];
+export const COUNTS = [1, 2, 3, 4, 6];
+
+/** One group for each of COUNTS, then one for too many to count. Averaging a group leaves only its number. */
+export const COUNT_PROMPTS = [...NUMBERS, 'a pile of'].map((number) =>
+  COUNTED.map(([one, many]) => photoOf(`${number} ${number === 'one' ? one : many}`)),
+);
+
+/** A whole pizza is "one" too, so slices need their own sentences. */
+export const PIZZA_COUNT_PROMPTS = [
+  ...NUMBERS.map((number) => [photoOf(`${number} ${number === 'one' ? 'slice' : 'slices'} of pizza`)]),
+  [photoOf('a whole pizza')],
+];
+
+const SAUCY = ['curry', 'stir-fry', 'stew', 'a meat dish'];
+export const ON_RICE_PROMPTS = SAUCY.map((dish) => photoOf(`${dish} served over rice`));
+export const WITHOUT_RICE_PROMPTS = SAUCY.map(photoOf);
+
+/** Food, bare dishware and anything else: the first guess that the surface probe is fitted to. */
+export const SURFACE_PROMPTS = [
+  list('food, a cooked dish, fruit, vegetables, bread, meat, rice, soup, salad, dessert, noodles, pizza'),
+  list('an empty plate, an empty bowl, a white plate, an empty container'),
+  list(`a table, a tray, a wall, a hand, a person, cutlery, a napkin, the floor, a dark background,
+    a wooden surface, paper`),
+];

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { unpackDirection } from './vectors.ts';
+import { meanVector, unpackDirection } from './vectors.ts';
 
 export const TEXT_BANK_URL = new URL(import.meta.resolve('@tracker/server/data/text-embeddings.tsv'));
 
@@ -20,3 +20,6 @@ export function textEmbedding(sentence: string) {
   if (!packed) throw new Error(`No embedding is shipped for "${sentence}". Run \`npm run embed\`.`);
   return unpackDirection(packed);
 }
+
+/** What the sentences have in common. It is not scaled to unit length. */
+export const meanEmbedding = (sentences: readonly string[]) => meanVector(sentences.map(textEmbedding));

@@ -20,6 +20,9 @@ export function addVectors(vectors: readonly Vector[], weights?: ArrayLike<numbe
   return total;
 }
 
+export const meanVector = (vectors: readonly Vector[]) =>
+  addVectors(vectors).map((total) => total / vectors.length);
+
 /** Views of a row-major matrix. */
 export const rowsOf = (matrix: Vector, width: number) =>
   Array.from({ length: matrix.length / width }, (_, row) => matrix.subarray(row * width, (row + 1) * width));

@@ -1,0 +1,42 @@
+import { catalogueFood } from '@tracker/core/foods/catalogue';
+import type { CatalogueFood, FoodCategory } from '@tracker/core/foods/catalogue-food';
+
+const categories = (...names: FoodCategory[]) => new Set(names);
+const COMPOSED = categories('dish', 'soup', 'sandwich', 'pizza', 'pasta', 'salad', 'dessert');
+const TOPPINGS = categories(
+  'vegetable',
+  'fruit',
+  'meat',
+  'seafood',
+  'dairy',
+  'nut',
+  'egg',
+  'legume',
+  'sweet',
+);
+/** One meal seldom holds two of these, while two parts of one often look like two. */
+const ONE_OF_A_KIND = categories('soup', 'sandwich', 'pizza', 'pasta', 'dessert');
+
+export const isDrink = (food: CatalogueFood) => food.gramsPerMl !== undefined;
+
+const familiesOf = (foodRefs: string[]) => new Set(foodRefs.map((foodRef) => catalogueFood(foodRef)?.family));
+export const usualSidesOf = (food: CatalogueFood) => familiesOf(food.sides);
+
+const partsOf = (food: CatalogueFood) =>
+  familiesOf(COMPOSED.has(food.category) ? (food.parts ?? []).map(({ foodRef }) => foodRef) : []);
+
+/** How much more evidence than usual another food needs to be listed beside `found`. */
+export function reluctanceBeside(found: CatalogueFood) {
+  const [sides, parts] = [usualSidesOf(found), partsOf(found)];
+  return (other: CatalogueFood) => {
+    if (other.family === found.family) return Infinity;
+    if (sides.has(other.family)) return 0.4;
+    if (parts.has(other.family)) return Infinity;
+    if (isDrink(found)) return 4;
+    if (other.category === found.category && ONE_OF_A_KIND.has(found.category)) return 4;
+    return COMPOSED.has(found.category) && TOPPINGS.has(other.category) ? 2 : 1;
+  };
+}
+
+/** Garnishes, dips and glasses at the edge of a photo are often not part of the meal. */
+export const reluctanceFor = (food: CatalogueFood) => (food.role === 'condiment' || isDrink(food) ? 3 : 1);

@@ -1,0 +1,117 @@
+import { catalogueFood } from '@tracker/core/foods/catalogue';
+import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
+import type { VisionTower } from '../../models/siglip/vision-tower.ts';
+import { usualSidesOf } from './company.ts';
+import { type Claim, CONTEXT, dividePlate } from './divide-plate.ts';
+import { type Finding, MAX_ALTERNATIVES, scaled } from './finding.ts';
+import type { FoodIndex } from './food-index.ts';
+import { chanceFrom, LOGIT_SCALE, logOdds, sigmoid, softmax, sum } from './odds.ts';
+import { createCounter, type Extent, gramsOf, hedgedGrams } from './portions.ts';
+import { ON_RICE_PROMPTS, WITHOUT_RICE_PROMPTS } from './prompts.ts';
+import { embedRegions, type Scene } from './scene.ts';
+import { meanEmbedding } from './text-bank.ts';
+import { addVectors, dot, type Vector } from './vectors.ts';
+
+const GUESSES = 20;
+const PER_FAMILY = 2;
+const FOOD_ALONE = 0.3;
+const SMALLEST_SHARE = 0.08;
+/** 95% of the weighed plates that hold no rice score below this. */
+const RICE_FROM = -2;
+
+function likeliest(index: FoodIndex, logits: Vector) {
+  const chances = softmax(addVectors([logits, index.priors]));
+  const floor = chances.toSorted().at(-GUESSES)!;
+  return index.foods
+    .flatMap((food, place) => (chances[place]! >= floor ? [{ food, chance: chances[place]! }] : []))
+    .sort((a, b) => b.chance - a.chance);
+}
+
+/** Five chips of five kinds of pizza would hide the one other dish that it might be. */
+function varied(foods: CatalogueFood[]) {
+  const rankInFamily = (food: CatalogueFood, i: number) =>
+    foods.slice(0, i).filter(({ family }) => family === food.family).length;
+  return foods.filter((food, i) => rankInFamily(food, i) < PER_FAMILY).slice(0, MAX_ALTERNATIVES);
+}
+
+/** Rice under a curry shows in the look of the whole dish even when no window sees it. */
+function createRiceCheck() {
+  const rice = catalogueFood('rice')!;
+  const direction = addVectors([ON_RICE_PROMPTS, WITHOUT_RICE_PROMPTS].map(meanEmbedding), [1, -1]);
+  const holdsRice = ({ food }: Finding) =>
+    food.family === rice.family ||
+    food.parts?.some(({ foodRef }) => catalogueFood(foodRef)?.family === rice.family);
+
+  return (findings: Finding[], scene: Scene, extent: Extent): Finding[] => {
+    const evidence = LOGIT_SCALE * dot(direction, scene.embedding) - RICE_FROM;
+    const isUsual = findings.some(({ food }) => usualSidesOf(food).has(rice.family));
+    if (evidence < 0 || !isUsual || findings.some(holdsRice)) return findings;
+    const gramsAs = (food: CatalogueFood) => gramsOf(food, extent);
+    const alternatives = ['brown-rice', 'noodles'].map((foodRef) => catalogueFood(foodRef)!);
+    return [
+      ...findings.map((finding) => scaled(finding, 1 - extent.share / 2)),
+      {
+        food: rice,
+        grams: gramsAs(rice),
+        // It was not seen, so it is never High.
+        confidence: Math.min(0.75, sigmoid(evidence)),
+        signs: [],
+        alternatives: alternatives.map((food) => ({ food, grams: gramsAs(food) })),
+        gramsAs,
+      },
+    ];
+  };
+}
+
+/** Reads any photo of food from the catalogue's sentences and usual servings. The main food comes first. */
+export function createPlateReader(tower: VisionTower, index: FoodIndex) {
+  const count = createCounter();
+  const withHiddenRice = createRiceCheck();
+
+  async function claimsOf(scene: Scene, whole: Vector) {
+    const logits = await index.logitsOfEach(scene.windows.map(({ embedding }) => embedding));
+    const shareOf = ({ windows }: Claim) => sum(scene.windows.map(({ share }, i) => share * windows[i]!));
+    const claims = dividePlate(
+      index,
+      whole,
+      scene.windows.map(({ share }, i) => ({ share, logits: logits[i]! })),
+    );
+    return claims
+      .map((claim) => ({ ...claim, share: shareOf(claim) }))
+      .filter(({ share }) => share >= SMALLEST_SHARE);
+  }
+
+  return async (scene: Scene, calibration: number[]): Promise<Finding[]> => {
+    const overall = addVectors([scene.embedding, scene.foodEmbedding], [1 - FOOD_ALONE, FOOD_ALONE]);
+    const whole = index.logitsOf(overall);
+    const claims = await claimsOf(scene, whole);
+    const regions = claims.map(({ windows }) =>
+      addVectors(
+        scene.windows.map(({ patches }) => patches),
+        windows,
+      ),
+    );
+    const embeddings = claims.length > 1 ? await embedRegions(tower, scene, regions) : [overall];
+
+    const findings = claims.map(({ place, share }, rank): Finding => {
+      const food = index.foods[place]!;
+      const own = index.logitsOf(embeddings[rank]!);
+      const context = rank === 0 ? CONTEXT : 0;
+      const guesses = likeliest(index, addVectors([own, whole], [1 - context, context]));
+      const extent = { share, fill: scene.fill, ...count(embeddings[rank]!) };
+      const chance = sum(guesses.map((guess) => (guess.food.family === food.family ? guess.chance : 0)));
+      const signs = [logOdds(chance)];
+      const isListed = (other: CatalogueFood) => claims.some((claim) => index.foods[claim.place] === other);
+      const others = varied(guesses.map((guess) => guess.food).filter((other) => !isListed(other)));
+      return {
+        food,
+        grams: hedgedGrams(food, guesses, extent),
+        confidence: chanceFrom(signs, calibration),
+        signs,
+        alternatives: others.map((other) => ({ food: other, grams: gramsOf(other, extent) })),
+        gramsAs: (other) => gramsOf(other, extent),
+      };
+    });
+    return withHiddenRice(findings, scene, { share: 0.35, fill: scene.fill, ...count(overall) });
+  };
+}
