@@ -31,7 +31,7 @@ test('searching and logging two foods with amounts takes 8 actions', async ({ pa
     await field(page, 'Search foods').fill('chicken');
     await button(page, /^Chicken breast, \d+ kcal/).click();
     await typeInto(field(page, 'Amount of Chicken breast'), '120');
-    kcal = await kcalOf(button(page, /^2 items/));
+    kcal = await kcalOf(button(page, /kcal, 2 items/));
     await button(page, 'Save').click();
     await expect(page.getByRole('heading', { name: 'Edit meal' })).toBeVisible();
   });

@@ -65,7 +65,7 @@ test('a dictated meal works offline, and its milk counts once for energy and onc
   await expect(field(page, 'Amount of Egg')).toHaveValue('150');
   await expectAccessible(page);
 
-  const kcal = await kcalOf(button(page, /^3 items/));
+  const kcal = await kcalOf(button(page, /kcal, 3 items/));
   await button(page, 'Save').click();
   await leaveEditor(page);
   await expectEaten(page, kcal);
@@ -136,7 +136,7 @@ test('a recipe is logged by the serving, follows its cooked weight, and can be e
   await field(page, 'Name').fill('Beef stew');
   await button(page, 'Add food').click();
   await search(page, '600 g beef and 400 g carrots');
-  const total = await kcalOf(button(page, /^2 items/));
+  const total = await kcalOf(button(page, /kcal, 2 items/));
   await button(page, 'Done').click();
   await field(page, 'Cooked weight').fill('8');
   await button(page, 'Save').click();
@@ -204,7 +204,7 @@ test('another drink is logged by volume from the water card', async ({ page }) =
   await expect(results(page).first()).toHaveAccessibleName(/^Orange juice/);
   await results(page).first().click();
   await field(page, 'Amount of Orange juice').fill('330');
-  const kcal = await kcalOf(button(page, /^1 item/));
+  const kcal = await kcalOf(button(page, /kcal, 1 item/));
   await button(page, 'Save').click();
   await expectEaten(page, kcal);
   await expect(page.getByText('330 / 2000 ml')).toBeVisible();

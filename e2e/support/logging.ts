@@ -22,7 +22,7 @@ export async function leaveEditor(page: Page) {
 export async function logPhrase(page: Page, phrase: string, name?: string) {
   await button(page, 'Manual').click();
   await search(page, phrase);
-  await button(page, 'Add to meal').click();
+  await button(page, 'Edit amounts').click();
   if (name) await field(page, 'Dish name').fill(name);
   const kcal = await kcalOf(button(page, /Show this meal$/));
   await button(page, 'Save').click();

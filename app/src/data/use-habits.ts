@@ -15,10 +15,9 @@ export function useHabits(occasion: Occasion) {
   const dishes = useLive(dishIds && diary.dishes.byIds(dishIds), { keepPrevious: true });
   const foods = useLive(foodRefs && diary.foods.byIds(foodRefs), { keepPrevious: true });
   if (!dishIds || !foodRefs || !dishes || !foods) return undefined;
-  return {
-    dishes: inOrderOf(dishIds, dishes, (dish) => dish.id).filter((dish) => !isJustAFood(dish)),
-    foods: inOrderOf(foodRefs, foods, (food) => food.foodRef),
-  };
+  const usual = inOrderOf(dishIds, dishes, (dish) => dish.id).filter((dish) => !isJustAFood(dish));
+  const recent = inOrderOf(foodRefs, foods, (food) => food.foodRef);
+  return { dishes: usual, foods: recent.filter((food) => !usual.some(({ name }) => name === food.name)) };
 }
 
 export type Habits = NonNullable<ReturnType<typeof useHabits>>;

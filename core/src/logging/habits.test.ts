@@ -50,6 +50,7 @@ test('a food eaten alone is suggested before the ingredients of a dish', () => {
 
 test('one food under its own name is not offered as a dish too', () => {
   expect(isJustAFood(makeDish('Apple', [makeItem('Apple')]))).toBe(true);
+  expect(isJustAFood(makeDish('Pizza', [makeItem('Pizza')], { photoPath: 'a.jpg' }))).toBe(false);
   expect(isJustAFood(makeDish('Desk snack', [makeItem('Apple')]))).toBe(false);
 });
 

@@ -49,9 +49,9 @@ export function rankHabits(meals: readonly Meal[], occasion: Occasion) {
   return { dishIds: ranked(dishes), foodRefs: ranked(foods) };
 }
 
-/** A dish that is one food under its own name is offered as that food, not twice. */
-export const isJustAFood = ({ name, items }: Dish) =>
-  items.every((item) => item.foodRef !== undefined && item.name === name);
+/** A dish that is one food under its own name, and has no photo, is offered as that food, not twice. */
+export const isJustAFood = ({ name, items, photoPath }: Dish) =>
+  !photoPath && items.every((item) => item.foodRef !== undefined && item.name === name);
 
 /** The records with these ids, in the order of the ids. */
 export function inOrderOf<T>(

@@ -1,3 +1,4 @@
+import { keyOf } from '@tracker/core/backup/contents';
 import type { Dish } from '@tracker/core/dishes/dish';
 import type { SavedFood } from '@tracker/core/foods/saved-food';
 import type { Meal } from '@tracker/core/meals/meal';
@@ -6,8 +7,6 @@ import type { Diary, Transaction } from '../diary';
 export type Undo = () => Promise<void>;
 
 type Watched = Meal | Dish | SavedFood;
-
-const idOf = (record: Watched) => ('id' in record ? record.id : record.foodRef);
 
 interface Collection<T> {
   byIds(ids: readonly string[]): PromiseLike<T[]>;
@@ -19,7 +18,7 @@ function watch<T extends Watched>(writes: Collection<T>, stored: Collection<T>) 
   const touched = new Set<string>();
   return {
     put(records: T | readonly T[]) {
-      for (const record of ([] as T[]).concat(records)) touched.add(idOf(record));
+      for (const record of ([] as T[]).concat(records)) touched.add(keyOf(record));
       writes.put(records);
     },
     remove(ids: string | readonly string[]) {
@@ -29,7 +28,7 @@ function watch<T extends Watched>(writes: Collection<T>, stored: Collection<T>) 
     /** Until its transaction ends, the diary itself still shows the records as they were. */
     async rememberBefore() {
       const before = await stored.byIds([...touched]);
-      for (const record of before) touched.delete(idOf(record));
+      for (const record of before) touched.delete(keyOf(record));
       return (later: Collection<T>) => {
         later.put(before);
         later.remove([...touched]);

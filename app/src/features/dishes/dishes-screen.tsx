@@ -14,12 +14,14 @@ import { EmptyState, Loading } from '../../ui/empty-state';
 import { Divider, Stack } from '../../ui/layout';
 import { Screen, tabContent } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
+import { useColors } from '../../ui/theme';
 import { DishFilters } from './dish-filters';
 import { DishRow } from './dish-row';
 
 export function DishesScreen() {
   const { common, logging: t } = useMessages();
   const navigation = useAppNavigation();
+  const colors = useColors();
   const dishes = useLive(useDiary().dishes.all());
   const hasDishes = dishes !== undefined && dishes.length > 0;
   return (
@@ -32,6 +34,7 @@ export function DishesScreen() {
         <Button
           compact
           variant="secondary"
+          style={{ borderWidth: 1, borderColor: colors.onAwningMuted }}
           icon={NotebookPen}
           label={t.myFoods.title}
           onPress={() => navigation.navigate('MyFoods')}

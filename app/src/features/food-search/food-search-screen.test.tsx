@@ -7,7 +7,7 @@ test('a dictated meal is stored on the day being viewed, and leads to the editor
   });
   await screen.findByRole('button', { name: 'Add Egg' }, { timeout: 60_000 });
   await type('Search foods', '2 eggs, a slice of toast and 300 ml milk');
-  await press('Add to meal');
+  await press('Edit amounts');
   await type('Amount of Toast', '13,37');
   await type('Dish name', 'Supper');
   await press('Save');

@@ -24,7 +24,12 @@ export function PhrasePanel({ finder, phrase }: { finder: Finder; phrase: Findin
         ))}
       </List>
       {phrase.some((part) => part.food) && (
-        <Button compact variant="secondary" label={t.addAll} onPress={() => finder.takeTyped().review()} />
+        <Button
+          compact
+          variant="secondary"
+          label={t.editAmounts}
+          onPress={() => finder.takeTyped().review()}
+        />
       )}
     </Stack>
   );

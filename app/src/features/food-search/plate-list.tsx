@@ -44,15 +44,11 @@ function PlateRow({ entry, finder, onNext }: PlateListProps & { entry: PlateEntr
   const amount = { autoFocus: finder.focusKey === entry.key, onChange: finder.update, onNext };
   return (
     <Stack gap="sm" role="group" aria-label={name} style={styles.row}>
-      <Row align="flex-start" style={styles.top}>
+      <Row style={styles.top}>
         <Stack grow>
           <Text variant="strong" numberOfLines={3}>
             {name}
           </Text>
-          <Row wrap style={styles.figures}>
-            <Text variant="label">{format.kcal(totals.kcal)}</Text>
-            <MacroLine nutrients={totals} digits={0} />
-          </Row>
         </Stack>
         {entry.kind === 'food' && (
           <FavouriteButton
@@ -68,6 +64,10 @@ function PlateRow({ entry, finder, onNext }: PlateListProps & { entry: PlateEntr
           onPress={() => finder.remove(entry.key)}
         />
       </Row>
+      <Row wrap style={styles.figures}>
+        <Text variant="label">{format.kcal(totals.kcal)}</Text>
+        <MacroLine nutrients={totals} digits={0} />
+      </Row>
       {entry.kind === 'food' && <FoodAmount entry={entry} {...amount} />}
       {entry.kind === 'dish' && <DishAmount entry={entry} {...amount} />}
     </Stack>
@@ -75,7 +75,7 @@ function PlateRow({ entry, finder, onNext }: PlateListProps & { entry: PlateEntr
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.md },
+  row: { paddingTop: space.xs, paddingBottom: space.md },
   top: { gap: 0, marginRight: -space.sm },
-  figures: { rowGap: 0 },
+  figures: { marginTop: -space.md },
 });

@@ -14,7 +14,7 @@ import { NewFoodButtons } from './new-food-buttons';
 import type { Finder } from './use-finder';
 
 /** By then the user has found the field, and the room is better spent on their own foods. */
-const TIP_UNTIL_DISHES = 3;
+const TIP_UNTIL_DISHES = 2;
 
 interface ShelfViewProps {
   shelf: Shelf;

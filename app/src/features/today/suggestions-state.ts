@@ -3,7 +3,7 @@ import type { SavedFood } from '@tracker/core/foods/saved-food';
 import { alreadyEaten } from '@tracker/core/logging/habits';
 import { mealTypeAt } from '@tracker/core/meals/meal-time';
 import { timestampOn, toLocalDate, toTimestamp } from '@tracker/core/time/local-time';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useRef, useState } from 'react';
 import { logDish, logFood } from '../../data/actions/log-food';
 import { useDiary } from '../../data/diary-context';

@@ -37,7 +37,7 @@ export const logging: typeof english = {
     allDishes: (dishes) => `${dishes} weitere zeigen`,
     add: (name) => `${name} hinzufügen`,
     takeOff: (name) => `${name} entfernen`,
-    addAll: 'Zur Mahlzeit hinzufügen',
+    editAmounts: 'Mengen anpassen',
     otherThan: (name) => `Ähnliches wie ${name}`,
     notUnderstood: 'Nicht verstanden. Prüfe Name und Menge.',
     tipTitle: 'Tippe oder diktiere die ganze Mahlzeit',
@@ -51,7 +51,7 @@ export const logging: typeof english = {
     noFavouritesTitle: 'Noch keine Favoriten',
     noFavourites: 'Tippe bei einem Lebensmittel deiner Mahlzeit oder bei einem Gericht auf den Stern.',
     dishName: 'Name des Gerichts',
-    review: (items, kcal) => `${count(items, 'Eintrag', 'Einträge')}, ${kcal}. Diese Mahlzeit zeigen`,
+    review: (items, kcal) => `${kcal}, ${count(items, 'Eintrag', 'Einträge')}. Diese Mahlzeit zeigen`,
     items: (items) => count(items, 'Eintrag', 'Einträge'),
   },
   quickAdd: {

@@ -51,7 +51,7 @@ export const logging = {
     allDishes: (dishes: number) => `Show ${dishes} more`,
     add: (name: string) => `Add ${name}`,
     takeOff: (name: string) => `Take off ${name}`,
-    addAll: 'Add to meal',
+    editAmounts: 'Edit amounts',
     otherThan: (name: string) => `Other foods like ${name}`,
     notUnderstood: 'Not understood. Check the name and the amount.',
     tipTitle: 'Type or dictate the whole meal',
@@ -65,7 +65,7 @@ export const logging = {
     noFavouritesTitle: 'No favourites yet',
     noFavourites: 'Tap the star on a food in your meal, or on a dish, to keep it here.',
     dishName: 'Dish name',
-    review: (items: number, kcal: string) => `${count(items, 'item', 'items')}, ${kcal}. Show this meal`,
+    review: (items: number, kcal: string) => `${kcal}, ${count(items, 'item', 'items')}. Show this meal`,
     items: (items: number) => count(items, 'item', 'items'),
   },
   quickAdd: {

@@ -37,7 +37,7 @@ export const logging: typeof english = {
     allDishes: (dishes) => `Ver ${dishes} más`,
     add: (name) => `Añadir ${name}`,
     takeOff: (name) => `Quitar ${name}`,
-    addAll: 'Añadir a la comida',
+    editAmounts: 'Ajustar cantidades',
     otherThan: (name) => `Otros alimentos como ${name}`,
     notUnderstood: 'No se ha entendido. Revisa el nombre y la cantidad.',
     tipTitle: 'Escribe o dicta toda la comida',
@@ -51,7 +51,7 @@ export const logging: typeof english = {
     noFavouritesTitle: 'Aún no hay favoritos',
     noFavourites: 'Toca la estrella de un alimento de tu comida, o de un plato, para tenerlo aquí.',
     dishName: 'Nombre del plato',
-    review: (items, kcal) => `${count(items, 'alimento', 'alimentos')}, ${kcal}. Ver esta comida`,
+    review: (items, kcal) => `${kcal}, ${count(items, 'alimento', 'alimentos')}. Ver esta comida`,
     items: (items) => count(items, 'alimento', 'alimentos'),
   },
   quickAdd: {

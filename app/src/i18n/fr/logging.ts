@@ -37,7 +37,7 @@ export const logging: typeof english = {
     allDishes: (dishes) => `En voir ${dishes} de plus`,
     add: (name) => `Ajouter ${name}`,
     takeOff: (name) => `Retirer ${name}`,
-    addAll: 'Ajouter au repas',
+    editAmounts: 'Ajuster les quantités',
     otherThan: (name) => `Autres aliments proches de ${name}`,
     notUnderstood: 'Non compris. Vérifiez le nom et la quantité.',
     tipTitle: 'Saisissez ou dictez tout le repas',
@@ -51,7 +51,7 @@ export const logging: typeof english = {
     noFavouritesTitle: 'Pas encore de favoris',
     noFavourites: 'Touchez l’étoile d’un aliment de votre repas, ou d’un plat, pour le garder ici.',
     dishName: 'Nom du plat',
-    review: (items, kcal) => `${count(items, 'aliment', 'aliments')}, ${kcal}. Voir ce repas`,
+    review: (items, kcal) => `${kcal}, ${count(items, 'aliment', 'aliments')}. Voir ce repas`,
     items: (items) => count(items, 'aliment', 'aliments'),
   },
   quickAdd: {

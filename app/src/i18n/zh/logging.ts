@@ -35,7 +35,7 @@ export const logging: typeof english = {
     allDishes: (dishes) => `再显示 ${dishes} 个`,
     add: (name) => `添加${name}`,
     takeOff: (name) => `移除${name}`,
-    addAll: '加入本餐',
+    editAmounts: '调整分量',
     otherThan: (name) => `与${name}相近的食物`,
     notUnderstood: '未能识别，请检查名称和数量。',
     tipTitle: '输入或口述整餐',
@@ -48,7 +48,7 @@ export const logging: typeof english = {
     noFavouritesTitle: '还没有收藏',
     noFavourites: '点按本餐食物或菜品上的星标，即可收藏到这里。',
     dishName: '菜品名称',
-    review: (items, kcal) => `${items} 项，${kcal}。查看本餐`,
+    review: (items, kcal) => `${kcal}，${items} 项。查看本餐`,
     items: (items) => `${items} 项`,
   },
   quickAdd: {
