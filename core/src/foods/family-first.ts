@@ -18,7 +18,10 @@ export function withFamilyFirst(
 
   function relativesOf({ foodRef }: Food, matches: readonly Match<Food>[]) {
     const family = familyOf.get(foodRef);
-    const refs = family === foodRef ? [...familyOf.keys()] : matches.map(({ item }) => item.foodRef);
+    const refs =
+      family === foodRef
+        ? catalogue.filter((food) => food.family === family).map((food) => food.foodRef)
+        : matches.map(({ item }) => item.foodRef);
     return refs
       .filter((other) => other !== foodRef && familyOf.get(other) === family)
       .flatMap((other) => foods.get(other) ?? []);

@@ -33,10 +33,14 @@ function isWithin(typed: string, word: string, edits: number, asPrefix: boolean,
   }
   if (from >= typed.length) return asPrefix || word.length - at <= edits;
   if (edits === 0) return false;
-  const after = (typedLetters: number, wordLetters: number) =>
-    isWithin(typed, word, edits - 1, asPrefix, from + typedLetters, at + wordLetters);
+  if (isWithin(typed, word, edits - 1, asPrefix, from + 1, at)) return true;
+  if (at >= word.length) return false;
   const swapped = typed[from] === word[at + 1] && typed[from + 1] === word[at];
-  return after(1, 0) || (at < word.length && (after(1, 1) || after(0, 1) || (swapped && after(2, 2))));
+  return (
+    isWithin(typed, word, edits - 1, asPrefix, from + 1, at + 1) ||
+    isWithin(typed, word, edits - 1, asPrefix, from, at + 1) ||
+    (swapped && isWithin(typed, word, edits - 1, asPrefix, from + 2, at + 2))
+  );
 }
 
 const allowedEdits = (typed: string) => (typed.length < 4 || /\d/.test(typed) ? 0 : typed.length < 7 ? 1 : 2);
@@ -44,7 +48,8 @@ const allowedEdits = (typed: string) => (typed.length < 4 || /\d/.test(typed) ? 
 function typoQuality(typed: string, word: string, edits: number) {
   if (isWithin(typed, word, 1, false)) return TYPO;
   if (typed.length > 4 && isWithin(typed, word, 1, true)) return SECOND_TYPO_OR_PREFIX;
-  return edits > 1 && isWithin(typed, word, edits, false) ? SECOND_TYPO_OR_PREFIX : 0;
+  const isNear = edits > 1 && Math.abs(typed.length - word.length) <= edits;
+  return isNear && isWithin(typed, word, edits, false) ? SECOND_TYPO_OR_PREFIX : 0;
 }
 
 /** Finds the known words that a typed word may mean. A word's id is its place in `words`. */
