@@ -40,7 +40,8 @@ export const boostOf = ({ timesUsed, favourite }: Pick<Dish, 'timesUsed' | 'favo
 export const dishIndex = once((dishes: readonly Dish[]) =>
   createSearchIndex(dishes, (dish) => ({
     name: dish.name,
-    synonyms: dish.items.map((item) => item.name),
+    // As one longer name, so that a match among the ingredients ranks below a match in the name.
+    synonyms: [[dish, ...dish.items].map(({ name }) => name).join(' ')],
     boost: boostOf(dish),
   })),
 );

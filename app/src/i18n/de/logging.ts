@@ -18,13 +18,13 @@ export const logging: typeof english = {
   portion: 'Portion',
   portionsOf: (name) => `Portionen von ${name}`,
   search: {
-    title: 'Essen eintragen',
-    drinkTitle: 'Getränk eintragen',
+    title: 'Eintragen',
+    drinkTitle: 'Getränk',
     replaceTitle: 'Lebensmittel wählen',
     field: 'Lebensmittel suchen',
     placeholder: 'Essen, Mahlzeit oder Kalorien',
     another: 'Noch etwas hinzufügen',
-    shelves: { suggested: 'Vorschläge', favourites: 'Favoriten', mine: 'Eigene', drinks: 'Getränke' },
+    shelves: { suggested: 'Vorschläge', favourites: 'Favoriten', mine: 'Mein Essen', drinks: 'Getränke' },
     thisMeal: (items) => `Diese Mahlzeit · ${items}`,
     sections: {
       dishes: 'Deine Gerichte',
@@ -60,7 +60,7 @@ export const logging: typeof english = {
     tip: 'Noch schneller: Tippe die Kalorien direkt ins Suchfeld.',
   },
   myFoods: {
-    title: 'Eigene',
+    title: 'Mein Essen',
     kinds: { custom: 'Selbst angelegt', recipe: 'Rezept', product: 'Gescanntes Produkt' },
     newFood: 'Neues Lebensmittel',
     newRecipe: 'Neues Rezept',

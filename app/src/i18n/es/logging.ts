@@ -18,8 +18,8 @@ export const logging: typeof english = {
   portion: 'ración',
   portionsOf: (name) => `Raciones de ${name}`,
   search: {
-    title: 'Añadir comida',
-    drinkTitle: 'Añadir bebida',
+    title: 'Añadir',
+    drinkTitle: 'Bebida',
     replaceTitle: 'Elige un alimento',
     field: 'Buscar alimentos',
     placeholder: 'Alimento, comida o calorías',
