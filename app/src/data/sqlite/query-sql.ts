@@ -1,9 +1,9 @@
 import type { FilledMangoQuery } from 'rxdb/plugins/core';
 import type { SqlValue } from '../../platform/storage-types';
 
-/** Its fields must hold text or be absent. With `having`, it covers only documents that have that field. */
+/** Its fields must hold text or be absent. It leaves out documents that lack the first, or the `having` field. */
 export interface Index {
-  fields: readonly string[];
+  fields: readonly [string, ...string[]];
   having?: string;
 }
 

@@ -28,7 +28,7 @@ export function createTable<T>(name: string, layout: Layout) {
   const createIndex = ({ fields, having }: Index) =>
     `CREATE INDEX IF NOT EXISTS ${quoteName([name, ...fields, having ?? ''].join(':'))}
      ON ${table} (${[...fields.map((field) => columnOf(layout, field)), 'id'].join(', ')})
-     WHERE deleted = 0${having ? ` AND ${presenceOf(having)}` : ''};`;
+     WHERE deleted = 0 AND ${columnOf(layout, fields[0])} IS NOT NULL${having ? ` AND ${presenceOf(having)}` : ''};`;
 
   const select = async (driver: SqlDriver, clauses: string, params: SqlValue[]) =>
     (await driver.all<{ data: string }>(`SELECT data FROM ${table} ${clauses}`, params)).map(

@@ -33,7 +33,9 @@ export const ENVELOPE_SCHEMA: RxJsonSchema<Envelope> = {
 
 export const inRecord = (field: string) => `record.${field}`;
 
-const on = (...fields: string[]): Index => ({ fields: fields.map(inRecord) });
+const on = (first: string, ...rest: string[]): Index => ({
+  fields: [inRecord(first), ...rest.map(inRecord)],
+});
 
 export const INDEXES: Partial<Record<CollectionName, Index[]>> = {
   meals: [

@@ -60,6 +60,8 @@ function createSource(collections: Collections): Source {
 }
 
 export async function openStore(driver: SqlDriver) {
+  // Up to 32 MB, taken only as needed: with the default 2, a restore or import rewrites index pages over and over.
+  await driver.exec('PRAGMA cache_size = -32000');
   const connection = createConnection(driver);
   const storage = createSqliteStorage(connection, INDEXES);
   const database = await createRxDatabase<Collections>({

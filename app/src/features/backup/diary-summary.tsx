@@ -13,15 +13,17 @@ export function DiarySummary() {
   const diary = useDiary();
   const counts = useLive(combineQueries({ meals: diary.meals.count(), drinks: diary.water.count() }));
   const isKept = useLoaded('storage', askToKeepStorage);
+  const hasEntries = !!counts && counts.meals + counts.drinks > 0;
+  // The space holds the line's height while counting.
+  const empty = counts ? t.nothingYet : ' ';
 
   return (
     <Stack gap="md">
       <Stack gap="xs">
-        {/* The space holds the line's height while counting. */}
-        <Text variant="title">{counts ? t.holds(counts.meals, counts.drinks) : ' '}</Text>
+        <Text variant="title">{hasEntries ? t.holds(counts.meals, counts.drinks) : empty}</Text>
         <Text color="muted">{t.onlyHere}</Text>
       </Stack>
-      {isKept === false && <Notice tone="caution" message={t.mayBeCleared} />}
+      {hasEntries && isKept === false && <Notice tone="caution" message={t.mayBeCleared} />}
     </Stack>
   );
 }

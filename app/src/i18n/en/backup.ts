@@ -6,6 +6,7 @@ export const backup = {
   title: 'Your data',
   holds: (meals: number, drinks: number) =>
     `${count(meals, 'meal', 'meals')} and ${count(drinks, 'drink', 'drinks')}`,
+  nothingYet: 'Nothing logged yet',
   onlyHere: 'Your diary is on this device only. Keep a backup somewhere else.',
   mayBeCleared: 'This browser may clear the diary when space runs low. Install the app or keep a backup.',
 
@@ -19,9 +20,9 @@ export const backup = {
 
   bringSection: 'Bring data in',
   restoreFile: 'Restore from a backup',
-  restoreFileDetail: 'Adds what is missing and deletes nothing',
+  restoreFileDetail: 'Adds only what is missing',
   importApp: 'Import from another app',
-  importAppDetail: 'MyFitnessPal, Cronometer, Lose It and more',
+  importAppDetail: 'MyFitnessPal, Lose It and more',
 
   snapshotsSection: 'Automatic snapshots',
   snapshotsDetail: 'One is kept on this device for each of the last five days you used the app.',
@@ -40,7 +41,7 @@ export const backup = {
     others: 'Foods, weights and targets',
   },
   lostPhotos: (n: number) =>
-    `${count(n, 'photo is', 'photos are')} missing from it or damaged. The meals come back without.`,
+    `${count(n, 'photo is', 'photos are')} not in this backup, or damaged. The meals still come back.`,
   restore: 'Restore',
   restored: 'Backup restored',
   nothingNewTitle: 'Nothing to restore',
