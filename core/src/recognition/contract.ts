@@ -47,6 +47,8 @@ export const recognitionResultSchema = z.object({
   timeOfDay: timeOfDaySchema,
   tags: z.array(z.string()),
   barcode: z.string().optional(),
+  /** The server has no OCR models, so another photo of a label would not help. */
+  lacksOcr: z.boolean().optional(),
   fingerprint: fingerprintSchema,
   items: z.array(recognizedItemSchema),
 });

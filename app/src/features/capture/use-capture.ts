@@ -25,7 +25,8 @@ export function useCapture({ route, navigation }: ScreenProps<'Capture'>) {
   const [trouble, setTrouble] = useState<Trouble>();
 
   const dropRetaken = async (mealId: string) => {
-    if ((await diary.meals.byId(mealId))?.status === 'failed') await deleteMeal(diary, mealId);
+    const meal = await diary.meals.byId(mealId);
+    if (meal?.items.length === 0) await deleteMeal(diary, mealId);
   };
 
   const store = async (jpeg: string) => {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Panel, Row, Stack } from '../../ui/layout';
+import { Panel, Row } from '../../ui/layout';
 import { amountScale } from '../../ui/meal/item-amount';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -30,15 +30,12 @@ export function PersonalizedNote({ changes, items, onUndo }: PersonalizedNotePro
   };
 
   return (
-    <Panel style={styles.note}>
-      <Row gap="md">
-        <Icon glyph={Sparkles} color="action" />
-        <Stack grow role="status">
-          <Text variant="label">{t.personalized}</Text>
-          <Text variant="caption" color="muted" numberOfLines={3}>
-            {[...new Set(changes.flatMap(describe))].join(' · ')}
-          </Text>
-        </Stack>
+    <Panel role="status" style={styles.note}>
+      <Row style={styles.title}>
+        <Icon glyph={Sparkles} color="action" size={18} />
+        <Text variant="label" style={styles.grow}>
+          {t.personalized}
+        </Text>
         <Button
           compact
           variant="plain"
@@ -47,8 +44,15 @@ export function PersonalizedNote({ changes, items, onUndo }: PersonalizedNotePro
           onPress={onUndo}
         />
       </Row>
+      <Text variant="caption" color="muted">
+        {[...new Set(changes.flatMap(describe))].join(' · ')}
+      </Text>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingVertical: space.sm, paddingRight: 0 } });
+const styles = StyleSheet.create({
+  note: { paddingTop: 0, paddingBottom: space.md, gap: 0 },
+  title: { marginRight: -space.lg, marginBottom: -space.xs },
+  grow: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { withSetback } from '@tracker/core/meals/status';
 import { pendingMeal, recognizedMeal } from '@tracker/core/meals/testing/recognized-meal';
 import { NO_FOOD_REPLY, OATMEAL_REPLY } from '@tracker/core/recognition/testing/replies';
@@ -48,6 +48,23 @@ test('acceptance 5: the saved dish is offered for the same items, and accepting 
   await press('Save');
   await backOnToday();
   expect(await diary.dishes.all()).toMatchObject([{ id: dishId, timesUsed: 2 }]);
+});
+
+test('two taps on Save during a slow write make one meal and one use', async () => {
+  await saveMeal(diary, recognizedMeal());
+  await review();
+  await press('Use saved');
+  let finishWrite;
+  const slowWrite = diary.transact(() => new Promise((resolve) => (finishWrite = resolve)));
+  const save = screen.getByRole('button', { name: 'Save' });
+  const user = userEvent.setup();
+  await user.press(save);
+  await user.press(save);
+  expect(save).toBeBusy();
+  finishWrite();
+  await Promise.all([slowWrite, backOnToday()]);
+  expect(await diary.meals.count()).toBe(2);
+  expect(await diary.dishes.all()).toMatchObject([{ timesUsed: 2 }]);
 });
 
 test('two runners-up are offered beside the likeliest dish', async () => {

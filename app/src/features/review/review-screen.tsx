@@ -1,9 +1,6 @@
 import type { Meal } from '@tracker/core/meals/meal';
 import { showsPackage } from '@tracker/core/meals/status';
 import { useEffect } from 'react';
-import { applyLearning } from '../../data/actions/apply-learning';
-import { useDiary } from '../../data/diary-context';
-import { useLoaded } from '../../data/use-loaded';
 import { usePhotoUri } from '../../data/use-photo-uri';
 import { useMessages } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Recognizing } from './recognizing';
 import { ReviewForm } from './review-form';
 import { SetbackView } from './setback-view';
+import { resultKey, useLearned } from './use-learned';
 
 /** A meal that was saved meanwhile belongs to the editor, and a package to the product screen. */
 function useHandOver(meal: Meal | null | undefined, navigation: ScreenProps<'Review'>['navigation']) {
@@ -23,18 +21,12 @@ function useHandOver(meal: Meal | null | undefined, navigation: ScreenProps<'Rev
   }, [meal, navigation]);
 }
 
-/** Every new result brings new items, and with them a fresh form. */
-const resultKey = (meal: Meal | null | undefined) => `${meal?.id} ${meal?.status} ${meal?.items[0]?.id}`;
-
 /** Opens a photo meal in any status: on its way, waiting, failed or recognised. */
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const t = useMessages();
-  const diary = useDiary();
   const { meal, hold, leaveAfter } = useOpenMeal(route.params?.mealId);
   const photoUri = usePhotoUri(meal?.photoPath);
-  const learned = useLoaded(resultKey(meal), async () =>
-    meal?.fingerprint ? applyLearning(diary, meal) : meal && { meal, changes: [], offers: [] },
-  );
+  const learned = useLearned(meal);
   useHandOver(meal, navigation);
 
   if (!meal) {

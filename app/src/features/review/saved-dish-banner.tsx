@@ -32,7 +32,7 @@ export function SavedDishBanner({ offers, usedId, onUse, onUndo }: SavedDishBann
         <Row gap="md" style={styles.dish}>
           <PhotoTile photoPath={dish.photoPath} mealType={dish.mealTypes[0]} size={48} />
           <Stack grow role="status">
-            <Text variant="label" numberOfLines={4}>
+            <Text variant="label" numberOfLines={5}>
               {used ? t.usingDish(dish.name) : t.looksLike(dish.name)}
             </Text>
             <Text variant="caption" color="muted">
@@ -63,5 +63,5 @@ export function SavedDishBanner({ offers, usedId, onUse, onUndo }: SavedDishBann
 
 const styles = StyleSheet.create({
   banner: { paddingVertical: space.md, overflow: 'hidden' },
-  dish: { flexGrow: 1, flexBasis: 180 },
+  dish: { flexGrow: 1, flexBasis: 160 },
 });

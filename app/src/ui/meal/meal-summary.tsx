@@ -24,7 +24,7 @@ export function MealSummary({ meal, onName }: { meal: Meal; onName: (name: strin
           <Text variant="figure">{totals.kcal === undefined ? '–' : format.number(totals.kcal)}</Text>{' '}
           {t.common.units.kcal}
         </Text>
-        <Row wrap justify="space-between" style={styles.macros}>
+        <Row wrap gap="md" justify="space-between" style={styles.macros}>
           {MACROS.map(({ key, color }) => (
             <Stack key={key} accessible>
               <Text variant="strong">{format.grams(totals[key])}</Text>
@@ -86,7 +86,7 @@ function NameInput({ name, fallback, onChange }: NameInputProps) {
 const styles = StyleSheet.create({
   // Both are wide enough for any likely figure, so the buttons below do not move when it changes.
   energy: { minWidth: 136 },
-  macros: { minWidth: 200, flexShrink: 1 },
+  macros: { minWidth: 212, maxWidth: 300, flexGrow: 1, flexShrink: 1 },
   name: { minHeight: TOUCH_TARGET, borderBottomWidth: 2 },
   words: {
     ...typography.heading,
