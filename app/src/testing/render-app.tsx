@@ -6,6 +6,7 @@ import { DiaryProvider } from '../data/diary-provider';
 import { createFixedRecognitionService } from '../data/recognition/testing/fixed-recognition-service';
 import { openTestDiary } from '../data/testing/open-test-diary';
 import { DiaryGate } from '../features/backup/diary-gate';
+import { useReducedMotion } from '../platform/reduced-motion';
 import { hideToast } from '../ui/toast-store';
 
 interface Options {
@@ -24,6 +25,8 @@ export async function renderApp({
 }: Options = {}) {
   const opened = diary ?? (await openTestDiary());
   hideToast();
+  // An animation never ends while a test holds the clock still.
+  useReducedMotion.setState(true, true);
   await render(
     <DiaryProvider open={async () => opened} Gate={DiaryGate}>
       <AppRoot
