@@ -148,6 +148,16 @@ Protein (g)         3,3`);
   expect(item).toMatchObject({ volumeMl: 100, confidence: 0.95, per100g: { kcal: 63, fatG: 3.4 } });
 });
 
+test('an American label set in a wide strip is read', () => {
+  const item = read(`
+Nutrition Facts              Amount/serving     %DV    Amount/serving       %DV
+Serving size 2 slices (56g)  Total Fat 1.5g     2%     Total Carb. 36g      13%
+Calories per serving  170    Sat. Fat 0.5g      3%     Fiber 2g             7%
+                             Sodium 280mg       12%    Protein 4g`);
+  expect(item).toMatchObject({ grams: 56, confidence: 0.95 });
+  expect(saysTheSame(item, { values: { kcal: 170, fatG: 1.5, carbsG: 36, proteinG: 4 } })).toBe(true);
+});
+
 test('a Chinese table is read', () => {
   const item = read(
     '项目        每100克    NRV%\n能量        2050千焦   24%\n蛋白质      6.5克      11%\n脂肪        22.0克     37%\n碳水化合物  66.0克     22%\n钠          420毫克    21%',

@@ -1,5 +1,6 @@
 import { kcalFromMacros, NUTRIENT_KEYS, type NutrientKey, type Nutrients } from '../nutrition/nutrients.ts';
 import { type Basis, basisOf } from './basis.ts';
+import type { Value } from './cells.ts';
 import { least } from './least.ts';
 import { MACROS, MAIN_NUTRIENTS } from './main-nutrients.ts';
 import { layoutsOf, levelled } from './rows.ts';
@@ -68,6 +69,13 @@ function hasOwnEnergy(column: Column, { columns }: Table, { top, lineHeight }: L
   return !isShared && Math.abs((amount?.y ?? top) - top) <= MAX_LINES_TO_ENERGY * lineHeight;
 }
 
+/** How far the label's own rounding can move a value. */
+function roundingOf(key: NutrientKey, { value, amount }: Value) {
+  if (key === 'kcal') return 3;
+  if (key === 'sodiumMg') return amount.unit === 'mg' ? 3 : 40;
+  return Number.isInteger(value) ? 0.55 : 0.11;
+}
+
 function isDoubtful(key: NutrientKey, { column, twin }: Basis, isSettled: boolean) {
   const cell = column.cells[key];
   const isMain = MAIN_NUTRIENTS.some((main) => main === key);
@@ -78,7 +86,7 @@ function isDoubtful(key: NutrientKey, { column, twin }: Basis, isSettled: boolea
 
   const second = twin?.column.cells[key];
   if (twin && second && !second.amount.isLimit && !cell.amount.isLimit) {
-    const rounding = key === 'kcal' || key === 'sodiumMg' ? 3 : Number.isInteger(second.value) ? 0.55 : 0.11;
+    const rounding = roundingOf(key, second);
     return (
       Math.abs(cell.value * twin.ratio - second.value) >
       rounding * Math.max(1, twin.ratio) + 0.04 * second.value

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { normalizeName } from '../text/normalize.ts';
 import { LABEL_WORDS, type RowKind } from './label-words.ts';
 
 export interface RowName {
@@ -54,7 +55,11 @@ const misreads = (term: string) => (text: string) =>
 
 /** The row that a folded phrase with no amounts in it names. Its last term counts, being next to the amount. */
 export function rowNameIn(phrase: string): RowName | undefined {
-  const hits = hitsIn(phrase);
+  const all = hitsIn(phrase);
+  // "Calories per serving" names the calories.
+  const isPerServing =
+    all.at(-1)?.kind === 'serving' && /(per|\/)\s*serv\w*\W*$/.test(phrase) && all.at(-2)?.kind === 'energy';
+  const hits = isPerServing ? all.slice(0, -1) : all;
   const last = hits.at(-1);
   if (!last) return undefined;
   const near = hits.filter((hit) => last.start - hit.end <= MODIFIER_REACH);
@@ -68,3 +73,8 @@ export function rowNameIn(phrase: string): RowName | undefined {
   const inProse = phrase.replace(/[^a-z]/g, '').length > 2 * named + 14;
   return { kind, start: near[0]!.start, end: last.end, inProse };
 }
+
+const HEADING = /nutrition|nutricion|nutrizion|nahrwert|voedingswaarde|naringsv|营养/;
+
+/** Whether a line is the heading of a nutrition table. */
+export const isNutritionHeading = (text: string) => HEADING.test(normalizeName(text));

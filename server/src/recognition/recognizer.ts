@@ -1,5 +1,6 @@
 import { tagsOf } from '@tracker/core/foods/tags';
 import { LABEL_HINT } from '@tracker/core/labels/label-hint';
+import { itemFromCandidate } from '@tracker/core/meals/item-from';
 import { mealTypeAt, timeOfDayAt } from '@tracker/core/meals/meal-time';
 import type { RecognitionRequest, RecognitionResult } from '@tracker/core/recognition/contract';
 import { localize } from './localize.ts';
@@ -29,7 +30,7 @@ export async function createRecognizer(settings: RecognizerSettings): Promise<Re
     async recognize(photo, { eatenAt, locale, hint }) {
       const sight = await plate.look(photo);
       const isLabel = hint === LABEL_HINT;
-      const meal = await plate.recognize(sight, isLabel ? {} : { hint });
+      const meal = await plate.recognize(sight, isLabel ? {} : { hint, locale });
       const look = isLabel ? LOOK_OF_LABEL : lookOfPackage(sight.embedding);
       const found = look
         ? await readPackage(photo, { look, hint, looks: plate.rank(sight, Infinity) })
@@ -40,7 +41,7 @@ export async function createRecognizer(settings: RecognizerSettings): Promise<Re
         fingerprint: meal.fingerprint,
         mealType: mealTypeAt(eatenAt),
         timeOfDay: timeOfDayAt(eatenAt),
-        tags: tagsOf(found.items),
+        tags: tagsOf(found.items.map((item) => itemFromCandidate(item, ''))),
       };
     },
   };

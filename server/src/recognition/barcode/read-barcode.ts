@@ -11,7 +11,8 @@ import { imageOf, type Photo } from '../photo.ts';
 const wasm = readFileSync(new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')));
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
 
-const MAX_ENLARGED_EDGE = 1600;
+const MAX_ENLARGED_EDGE = 1400;
+const MAX_TURNED_EDGE = 1024;
 const DIGIT_AREAS = [130_000, 400_000];
 const DIGIT_BUDGET = 70;
 /** For slightly and badly blurred bars. Sharpening also makes misreadings, so what it finds needs a second witness. */
@@ -34,10 +35,14 @@ export const glanceAtBarcode = async (photo: Photo) => firmAmong(await scan(imag
 
 /** For a photo of a barcode. A faint reading must agree with a sharpened one or with the printed digits. */
 export async function readBarcode(photo: Photo, reader: TextReader | undefined): Promise<string | undefined> {
-  const edge = Math.min(MAX_ENLARGED_EDGE, 2 * Math.max(photo.width, photo.height));
-  const enlarged = () => imageOf(photo).resize(edge, edge, { fit: 'inside' });
+  const doubled = (limit: number) => {
+    const edge = Math.min(limit, 2 * Math.max(photo.width, photo.height));
+    return imageOf(photo).resize(edge, edge, { fit: 'inside' });
+  };
+  const enlarged = () => doubled(MAX_ENLARGED_EDGE);
   // Rows are scanned level or upright, so bars at a slant are missed unless the photo is turned.
-  const turnedBy = (degrees: number) => () => enlarged().rotate(degrees, { background: 'white' });
+  const turnedBy = (degrees: number) => () =>
+    doubled(MAX_TURNED_EDGE).rotate(degrees, { background: 'white' });
   const faint: Scan[] = [];
   for (const view of [() => imageOf(photo), enlarged, turnedBy(30), turnedBy(-30)]) {
     const found = await scan(view());

@@ -16,7 +16,7 @@ export interface PackageText {
   lines: TextLine[];
 }
 
-const DETECTION_AREA = 480_000;
+const DETECTION_AREA = 420_000;
 /** In line heights. A table's cells and row names are short, and the paragraphs around it are long. */
 const SHORT_LINE = 9;
 const BUDGET = { short: 320, rest: 260 };

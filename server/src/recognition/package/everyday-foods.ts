@@ -1,6 +1,7 @@
 import { catalogue } from '@tracker/core/foods/catalogue';
 import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
 import { loadNamesAndSynonyms } from '@tracker/core/foods/local-names';
+import { splitWords } from '@tracker/core/foods/search-words';
 import { languageSchema } from '@tracker/core/settings/language';
 import { PACKAGE_WORDS } from './package-words.ts';
 import type { PrintedWords } from './printed-words.ts';
@@ -26,23 +27,39 @@ const MISSING_WORD = 1.5;
 const UNSEEN_VARIANT = 1.5;
 
 function evidenceOf({ words }: NameMatch) {
-  const [first = 0, ...further] = words.map(({ shown }) => shown).sort((a, b) => b - a);
+  // "Buttermilk" says as much as two words do, and so outranks the milk in it.
+  const strengths = words.flatMap(({ shown, isCompound }) =>
+    isCompound && shown > 0 ? [shown, shown] : [shown],
+  );
+  const [first = 0, ...further] = strengths.sort((a, b) => b - a);
   const rest = further.reduce((sum, shown) => sum + (shown > 0 ? FURTHER_WORD * shown : -MISSING_WORD), 0);
   return Math.max(0, FIRST_WORD * first + rest);
 }
+
+const packageWordsOf = ({ foodRef }: CatalogueFood) => PACKAGE_WORDS[foodRef]?.split(', ') ?? [];
 
 /** The catalogue's foods under all their names, since a package is in the language of its market. */
 export async function loadEverydayFoods() {
   const languages = await Promise.all(languageSchema.options.map(loadNamesAndSynonyms));
   const names = catalogue().flatMap((food) => {
     const local = languages.flatMap((language) => language[food.foodRef] ?? []);
-    const all = [food.name, ...food.synonyms, ...local, ...(PACKAGE_WORDS[food.foodRef]?.split(', ') ?? [])];
+    const all = [food.name, ...food.synonyms, ...local, ...packageWordsOf(food)];
     return [...new Set(all)].map((name) => ({ name, food }));
   });
+  // Without the synonyms, some of which are brands.
+  const foodWords = new Set(
+    catalogue().flatMap((food) =>
+      [
+        food.name,
+        ...languages.map((language) => language[food.foodRef]?.[0] ?? ''),
+        ...packageWordsOf(food),
+      ].flatMap(splitWords),
+    ),
+  );
   const index = createWordIndex(names.length, (nameId) => names[nameId]!.name);
 
   return {
-    isFoodWord: index.has,
+    isFoodWord: (word: string) => foodWords.has(word),
 
     /** Every food, the likeliest first. */
     rank(looks: Looks, printed: PrintedWords): RankedFood[] {

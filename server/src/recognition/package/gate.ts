@@ -1,3 +1,4 @@
+import { LOGIT_SCALE } from '../plate/odds.ts';
 import { textEmbedding } from '../plate/text-bank.ts';
 import { addVectors, dot, unit, type Vector } from '../plate/vectors.ts';
 import {
@@ -26,7 +27,6 @@ export const LOOK_OF_LABEL: PackageLook = {
   seemsInedible: false,
 };
 
-const LOGIT_SCALE = 112.7;
 // In logits. On photos of meals the first stays under 1.5 and the second under 13.
 const PACKAGED_FROM = 2;
 const PRINT_FROM = 14;

@@ -1,11 +1,12 @@
 import type { Candidate, RecognizedItem } from '@tracker/core/recognition/contract';
+import { sumOf } from '@tracker/core/labels/least';
 import { normalizeName } from '@tracker/core/text/normalize';
 import { servingOf } from '../candidate.ts';
 import type { BrandedFoods } from './branded-foods.ts';
 import type { BrandedFood } from './branded-line.ts';
 import type { EverydayFoods, Looks, RankedFood } from './everyday-foods.ts';
 import type { PrintedWords } from './printed-words.ts';
-import { type NameMatch, wordsOfName } from './word-index.ts';
+import { type IndexedWord, type NameMatch, wordsOfName } from './word-index.ts';
 
 export interface FrontMatch {
   item: RecognizedItem;
@@ -21,7 +22,11 @@ const PLAUSIBLE_FOODS = 40;
 const PLAUSIBLE_WITHIN = 4;
 /** Brands are rarer than this, and words such as "smooth" or "pressed" commoner. */
 const BRAND_RARITY = 7;
-const COVERAGE = { offered: 0.6, leading: 0.85 };
+const MAX_WORD_WEIGHT = 4;
+const FLAVOUR = 1.5;
+/** What a word is worth that is not printed but fits the look. */
+const IMPLIED = 0.7;
+const COVERAGE = { offered: 0.72, leading: 0.85 };
 /** A front tells neither the exact recipe nor the amount eaten, so it is never High. */
 const MAX_CONFIDENCE = 0.75;
 
@@ -45,41 +50,44 @@ function impliedWords(ranked: RankedFood[]) {
   return implied;
 }
 
-/** A product needs a brand or a product's own word in print, and must be the kind of food that the photo shows. */
-function brandedMatches(
-  branded: BrandedFoods,
-  everyday: EverydayFoods,
-  printed: PrintedWords,
-  ranked: RankedFood[],
-) {
-  const implied = impliedWords(ranked);
-  const weigh = ({ nameId, words }: NameMatch) => {
-    const sum = (share: (word: NameMatch['words'][number]) => number) =>
-      words.reduce((total, word) => total + word.rarity * share(word), 0);
-    const covered = sum(({ word, shown }) =>
-      Math.max(Math.min(1, 2 * shown), 0.7 * (implied.get(word) ?? 0)),
-    );
-    const missing = sum(() => 1) - covered;
-    const hasBrand = words.some(
-      ({ word, rarity, shown }) =>
-        shown >= 0.6 &&
-        printed.has(word) &&
-        rarity >= BRAND_RARITY &&
-        word.length >= 4 &&
-        !everyday.isFoodWord(word),
-    );
-    const fits = Math.max(...words.map(({ word }) => implied.get(word) ?? 0));
-    const score = sum(({ shown }) => shown) + 4 * fits - missing;
-    return { nameId, score, coverage: hasBrand && fits >= 0.5 ? covered / (covered + missing) : 0 };
+interface Evidence {
+  printed: PrintedWords;
+  implied: Map<string, number>;
+  isFoodWord: (word: string) => boolean;
+}
+
+/** `coverage` is the share of the name that the print or the look accounts for. */
+function weigh({ nameId, words }: NameMatch, { printed, implied, isFoodWord }: Evidence) {
+  const accounted = ({ word, shown }: IndexedWord) =>
+    Math.max(Math.min(1, 2 * shown), IMPLIED * (implied.get(word) ?? 0));
+  const total = sumOf(words, ({ rarity }) => rarity);
+  const missing = sumOf(words, (word) => word.rarity * (1 - accounted(word)));
+  // A flavour changes the figures, and the maker's name, however rare, does not.
+  const shared = sumOf(
+    words,
+    ({ word, rarity, shown }) => shown * Math.min(rarity, MAX_WORD_WEIGHT) * (isFoodWord(word) ? FLAVOUR : 1),
+  );
+  const hasBrand = words.some(
+    ({ word, rarity, shown }) =>
+      shown >= 0.6 && printed.has(word) && rarity >= BRAND_RARITY && word.length >= 4 && !isFoodWord(word),
+  );
+  const likeness = Math.max(...words.map(({ word }) => implied.get(word) ?? 0));
+  return {
+    nameId,
+    score: shared + MAX_WORD_WEIGHT * likeness - missing,
+    coverage: hasBrand && likeness >= 0.5 ? 1 - missing / total : 0,
   };
-  return branded
-    .match(printed)
-    .map(weigh)
+}
+
+/** A product needs its brand in print, and must be the kind of food that the photo shows. */
+const brandedMatches = (branded: BrandedFoods, evidence: Evidence) =>
+  branded
+    .match(evidence.printed)
+    .map((match) => weigh(match, evidence))
     .filter(({ coverage }) => coverage >= COVERAGE.offered)
     .sort((a, b) => b.score - a.score)
     .slice(0, BRANDED_OFFERS)
     .map(({ nameId, coverage }) => ({ coverage, candidate: brandedCandidate(branded.food(nameId)) }));
-}
 
 function withVariety(ranked: RankedFood[]) {
   const picked: RankedFood[] = [];
@@ -99,7 +107,8 @@ export function matchFront(
 ): FrontMatch {
   const ranked = everyday.rank(looks, printed);
   const [best, ...others] = withVariety(ranked) as [RankedFood, ...RankedFood[]];
-  const products = printed.size > 0 ? brandedMatches(branded(), everyday, printed, ranked) : [];
+  const evidence = { printed, implied: impliedWords(ranked), isFoodWord: everyday.isFoodWord };
+  const products = printed.size > 0 ? brandedMatches(branded(), evidence) : [];
   const leader = products[0] && products[0].coverage >= COVERAGE.leading ? products.shift() : undefined;
 
   const [first, ...alternatives] = [

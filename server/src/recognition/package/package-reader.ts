@@ -1,9 +1,10 @@
 import { labelItem } from '@tracker/core/labels/label-item';
+import { isNutritionHeading } from '@tracker/core/labels/row-names';
 import type { TextLine } from '@tracker/core/labels/text-line';
 import type { RecognitionResult } from '@tracker/core/recognition/contract';
 import { hasOcrModels, openTextReader, readPlaces, type TextReader } from '../../models/ocr/text-reader.ts';
 import { glanceAtBarcode, readBarcode } from '../barcode/read-barcode.ts';
-import { readLabel } from '../label/read-label.ts';
+import { type PackageText, readLabel } from '../label/read-label.ts';
 import type { Photo } from '../photo.ts';
 import { type BrandedFoods, loadBrandedFoods } from './branded-foods.ts';
 import { type EverydayFoods, loadEverydayFoods, type Looks } from './everyday-foods.ts';
@@ -20,7 +21,7 @@ interface Clues {
 }
 
 const UNNAMED = 'Packaged food';
-const FRONT = { area: 220_000, budget: 60 };
+const FRONT = { area: 200_000, budget: 60 };
 
 async function readLargestPrint(reader: TextReader, photo: Photo): Promise<TextLine[]> {
   for await (const { places } of reader.pages(photo, FRONT.area)) {
@@ -28,6 +29,14 @@ async function readLargestPrint(reader: TextReader, photo: Photo): Promise<TextL
     return (await readPlaces(largestFirst, FRONT.budget)).lines;
   }
   return [];
+}
+
+/** A table that is small in the photo leaves it looking like a front, but its heading gives it away. */
+async function readText(reader: TextReader, photo: Photo, look: PackageLook): Promise<PackageText> {
+  const lines = look.side === 'front' ? await readLargestPrint(reader, photo) : [];
+  const mayShowLabel = look.mayShowLabel || lines.some(({ text }) => isNutritionHeading(text));
+  const found = mayShowLabel ? await readLabel(reader, photo) : undefined;
+  return { label: found?.label, lines: lines.length > 0 ? lines : (found?.lines ?? []) };
 }
 
 /** Loads its models and tables when a photo first needs them. The OCR models may arrive late, or never. */
@@ -43,7 +52,7 @@ export function createPackageReader(ocrFolder: string, threads: number) {
 
   return async function readPackage(photo: Photo, { look, looks, hint }: Clues): Promise<PackageResult> {
     const reader = await textReader();
-    const text = reader && look.mayShowLabel ? await readLabel(reader, photo) : undefined;
+    const text = reader && (await readText(reader, photo, look));
     const searchesBars = look.mayShowBarcode && !text?.label;
     const barcode = await (searchesBars ? readBarcode(photo, reader) : glanceAtBarcode(photo));
     if (text?.label)
@@ -53,10 +62,9 @@ export function createPackageReader(ocrFolder: string, threads: number) {
     const unread = look.side === 'front' ? undefined : { kind: look.side, ...nothingRead };
     if (unread && !look.mayShowFront) return unread;
 
-    const lines = text?.lines ?? (reader ? await readLargestPrint(reader, photo) : []);
     const { item, isNamed } = matchFront(
       looks,
-      printedWordsOf(lines, hint),
+      printedWordsOf(text?.lines ?? [], hint),
       await (everyday ??= loadEverydayFoods()),
       () => (branded ??= loadBrandedFoods()),
     );

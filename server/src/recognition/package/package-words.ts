@@ -23,6 +23,7 @@ export const PACKAGE_WORDS: Record<string, string> = {
   'orange-juice':
     'succo arancia, sumo laranja, sinaasappelsap, apelsinjuice, appelsinjuice, appelsiinimehu, sok pomarańczowy',
   'apple-juice': 'succo mela, sumo maçã, appelsap, äppeljuice, æblejuice, eplejuice, omenamehu, sok jabłkowy',
+  'diet-cola': 'cola zero sugar, cola zero zuccheri, cola sockerfri',
   water: 'acqua, água, vatten, vesi, woda',
   beer: 'birra, cerveja, olut, piwo',
   coffee: 'caffè, koffie, kaffe, kahvi, kawa',

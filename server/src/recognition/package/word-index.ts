@@ -6,6 +6,7 @@ export interface IndexedWord {
   word: string;
   /** Inverse document frequency: higher for a word that few names have. */
   rarity: number;
+  isCompound: boolean;
   /** From 0, not on the package, to 1. */
   shown: number;
 }
@@ -37,6 +38,13 @@ export function createWordIndex(count: number, nameOf: (nameId: number) => strin
   const rarityOf = (word: string) => Math.log(count / postings.get(word)!.length);
   const matchWord = createVocabulary(known, (wordId) => postings.get(known[wordId]!)!.length);
 
+  /** The known word that a compound ends in. */
+  function endingOf(word: string) {
+    for (let from = 3; from <= word.length - 4; from++)
+      if (postings.has(word.slice(from))) return word.slice(from);
+    return undefined;
+  }
+
   /** The known words that a printed one may be, with how well they fit. */
   function readingsOf(printed: string): [string, number][] {
     const similar = matchWord(printed).map(({ wordId, quality }) => ({ word: known[wordId]!, quality }));
@@ -45,18 +53,12 @@ export function createWordIndex(count: number, nameOf: (nameId: number) => strin
     const misread = similar.filter(
       ({ word }) => printed.length >= 6 && Math.abs(word.length - printed.length) <= 1,
     );
-    const endings = [...printed]
-      .map((_, from) => printed.slice(from))
-      .filter((end, from) => from >= 3 && end.length >= 4 && postings.has(end));
-    return [
-      ...misread.slice(0, 2).map(({ word }): [string, number] => [word, MISREAD]),
-      ...endings.slice(0, 1).map((word): [string, number] => [word, END_OF_COMPOUND]),
-    ];
+    const ending = endingOf(printed);
+    const readings = misread.slice(0, 2).map(({ word }): [string, number] => [word, MISREAD]);
+    return ending ? [...readings, [ending, END_OF_COMPOUND]] : readings;
   }
 
   return {
-    has: (word: string) => postings.has(word),
-
     /** The `limit` names that share the most with the print, shorter names winning ties. */
     match(printed: PrintedWords, limit: number): NameMatch[] {
       const shown = new Map<string, number>();
@@ -80,6 +82,7 @@ export function createWordIndex(count: number, nameOf: (nameId: number) => strin
           words: wordsOfName(nameOf(nameId)).map((word) => ({
             word,
             rarity: rarityOf(word),
+            isCompound: endingOf(word) !== undefined,
             shown: shown.get(word) ?? 0,
           })),
         }));
