@@ -1,5 +1,4 @@
 import type { Dish } from '../dishes/dish.ts';
-import { dishScore } from '../dishes/dish-score.ts';
 import { matchDish } from '../dishes/match-dish.ts';
 import type { Meal } from '../meals/meal.ts';
 import { likenessToDish, lookalikes } from './dish-looks.ts';
@@ -9,8 +8,6 @@ export const MAX_OFFERS = 3;
 const LIKELY_LIKENESS = 0.8;
 /** Of the repeated plates, seven in eight are at least this like their first photo. */
 const LEAST_LIKENESS = 0.4;
-/** Names and items come from the same photo as the fingerprint, so they only settle close calls. */
-const NAME_WEIGHT = 0.1;
 const SHORTLIST = 10;
 
 export interface DishOffer {
@@ -26,13 +23,12 @@ export function offerDishes(
   dishes: readonly Dish[],
 ): DishOffer[] {
   const alike = meal.fingerprint ? lookalikes(meal.fingerprint, dishes, SHORTLIST, LEAST_LIKENESS) : [];
-  const named = new Set(matchDish(meal, dishes).map(({ dish }) => dish));
-  const offers = [...new Set([...alike, ...named])]
+  const named = new Map(matchDish(meal, dishes).map(({ dish, score }) => [dish, score]));
+  const offers = [...new Set([...alike, ...named.keys()])]
     .map((dish) => {
-      // A dish that was never photographed has only its name and items, and they matched.
-      const look = likenessToDish(meal.fingerprint, dish) ?? LIKELY_LIKENESS;
-      const score = look + NAME_WEIGHT * dishScore(meal, dish);
-      return { dish, score, likely: named.has(dish) || look >= LIKELY_LIKENESS };
+      // The look ranks better than names read from the same photo, so those rank only a dish never photographed.
+      const score = likenessToDish(meal.fingerprint, dish) ?? named.get(dish) ?? 0;
+      return { dish, score, likely: named.has(dish) || score >= LIKELY_LIKENESS };
     })
     .sort((a, b) => b.score - a.score);
   const best = offers.find(({ likely }) => likely);

@@ -1,5 +1,6 @@
 import type { Meal } from '../meals/meal.ts';
 import type { MealItem } from '../meals/meal-item.ts';
+import { itemNutrients } from '../nutrition/totals.ts';
 import { normalizeName } from '../text/normalize.ts';
 
 /** Learning reads this many of the latest confirmed photo meals, so it follows changing habits at a fixed cost. */
@@ -7,11 +8,8 @@ export const LESSONS_KEPT = 120;
 
 /** A meal together with what the server first said of it. */
 export type Lesson = Meal & Required<Pick<Meal, 'estimate'>>;
-export type EstimatedItem = MealItem & Required<Pick<MealItem, 'estimate'>>;
 
-export const hasEstimate = <T extends Meal | MealItem>(
-  record: T,
-): record is T & Required<Pick<T, 'estimate'>> => record.estimate !== undefined;
+export const hasEstimate = (meal: Meal): meal is Lesson => meal.estimate !== undefined;
 
 export const foodKey = ({ foodRef, name }: Pick<MealItem, 'foodRef' | 'name'>) =>
   foodRef ?? normalizeName(name);
@@ -31,3 +29,18 @@ export function wasCorrected({ items, estimate }: Lesson) {
     items.some((item) => item.userEdited || !item.estimate) || Math.abs(keptGrams - estimate.grams) > 0.5
   );
 }
+
+/** Errors are proportional, so sizes are logarithms. The offset keeps a black coffee from looking infinitely small. */
+const OFFSET_KCAL = 50;
+const sizeOf = (kcal: number) => Math.log(kcal + OFFSET_KCAL);
+export const kcalOfSize = (size: number) => Math.exp(size) - OFFSET_KCAL;
+
+export const kcalOf = (items: readonly MealItem[]) =>
+  items.reduce((sum, item) => sum + (itemNutrients(item).kcal ?? 0), 0);
+export const estimatedSize = ({ estimate }: Lesson) => sizeOf(estimate.kcal);
+export const confirmedSize = ({ items }: Lesson) => sizeOf(kcalOf(items));
+
+export const within = (factor: number, a: number, b: number) => a <= b * factor && b <= a * factor;
+
+/** A photo estimated at half or twice an earlier one shows another amount, however alike they look. */
+export const isLikeEstimate = (a: number, b: number) => within(1.5, a, b);

@@ -1,7 +1,7 @@
 import type { Dish } from '../dishes/dish.ts';
 import type { MealItem } from '../meals/meal-item.ts';
 import { likeness, SAME_MEAL_LIKENESS } from './fingerprint.ts';
-import { foodKey, type Lesson } from './lesson.ts';
+import { foodKey, kcalOf, type Lesson } from './lesson.ts';
 
 interface Choice<T> {
   lesson: Lesson;
@@ -22,16 +22,16 @@ function settledChoice<T>(meal: Lesson, choices: Choice<T>[], keyOf: (chosen: T)
 }
 
 /** Goes by the dish, not the old meal, so it follows a rename or merge and ends with a delete. */
-export function ownMealName(
-  meal: Lesson,
-  lessons: readonly Lesson[],
-  dishById: (id: string) => Dish | undefined,
-) {
+export function ownMealName(meal: Lesson, lessons: readonly Lesson[], dishes: readonly Dish[]) {
   const choices = lessons
     .filter((lesson) => lesson.estimate.name === meal.estimate.name)
     .map((lesson) => ({ lesson, chosen: lesson.dishId }));
   const dishId = settledChoice(meal, choices, (id) => id);
-  return dishId === undefined ? undefined : dishById(dishId)?.name;
+  const dish = dishId === undefined ? undefined : dishes.find(({ id }) => id === dishId);
+  // A dish of other foods is offered whole, and does not lend its name to these.
+  const foods = new Set(dish?.items.map(foodKey));
+  const shared = meal.items.filter((item) => foods.has(foodKey(item)));
+  return shared.length > 0 && kcalOf(shared) >= kcalOf(meal.items) / 2 ? dish?.name : undefined;
 }
 
 /** The item as the user calls it, or the food they keep putting in its place. */

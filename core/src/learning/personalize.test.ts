@@ -65,6 +65,20 @@ describe('portions', () => {
     ]);
   });
 
+  it('keeps a first correction to photos that look the same', () => {
+    const history = [resized(curry(1), 2)];
+    expect([gramsOf(curry(1), history), gramsOf(curry(2), history)]).toEqual([
+      [300, 400],
+      [150, 200],
+    ]);
+  });
+
+  it('learns nothing about portions from replacing a wrongly named food', () => {
+    const salad = { id: 'added', name: 'Salad', grams: 200, per100g: { kcal: 50 }, userEdited: true };
+    const history = times(5, (look) => saved(curry(look), [salad]));
+    for (const look of [1, 99]) expect(gramsOf(curry(look), history)).toEqual([150, 200]);
+  });
+
   it('corrects each look in its own direction', () => {
     const history = times(6, (at) => resized(curry(at % 2), at % 2 ? 2 : 0.5));
     expect(gramsOf(curry(0), history)[0]).toBeLessThan(90);

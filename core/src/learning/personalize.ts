@@ -2,8 +2,7 @@ import type { Dish } from '../dishes/dish.ts';
 import type { Meal } from '../meals/meal.ts';
 import type { MealItem } from '../meals/meal-item.ts';
 import { fitGrams } from '../meals/scale-items.ts';
-import { mealTotals } from '../nutrition/totals.ts';
-import { hasEstimate, type Lesson, lessonsIn } from './lesson.ts';
+import { hasEstimate, kcalOf, type Lesson, lessonsIn } from './lesson.ts';
 import { ownMealName, withOwnFood } from './own-names.ts';
 import { portionFactor } from './portion-factor.ts';
 import { usualGramsOf } from './usual-grams.ts';
@@ -19,9 +18,7 @@ export interface Personalized {
 }
 
 /** A smaller correction is lost in the error of any estimate, and not worth the user's attention. */
-const SMALLEST_CORRECTION = 0.05;
-
-const kcalOf = (items: readonly MealItem[]) => mealTotals(items).kcal ?? 0;
+const SMALLEST_CORRECTION = { share: 0.05, mealKcal: 15, itemKcal: 3 };
 
 /**
  * Fits a freshly recognised meal to the user's confirmed ones: their names, their usual grams, their portions.
@@ -31,8 +28,8 @@ export function personalize(meal: Meal, confirmed: readonly Meal[], dishes: read
   const lessons = lessonsIn(confirmed).filter(({ id }) => id !== meal.id);
   if (!hasEstimate(meal) || lessons.length === 0) return { meal, changes: [] };
 
-  const name = ownMealName(meal, lessons, (id) => dishes.find((dish) => dish.id === id)) ?? meal.name;
   const named = meal.items.map((item) => withOwnFood(item, meal, lessons));
+  const name = ownMealName({ ...meal, items: named }, lessons, dishes) ?? meal.name;
   const usual = named.map((item) => usualGramsOf(item, meal, lessons));
   const items = withPortions(named, usual, meal, lessons);
   const changes = [
@@ -50,9 +47,13 @@ function withPortions(items: MealItem[], usual: (number | undefined)[], meal: Le
   // Usual grams and own foods already make part of the correction; the other items share only what is left.
   const left = 1 + (meal.estimate.kcal * factor - kcalOf(settled)) / (kcalOf(open) || Infinity);
   const scale = Math.max(Math.min(1, factor), Math.min(Math.max(1, factor), left));
-  if (Math.abs(scale - 1) < SMALLEST_CORRECTION) return settled;
+  const change = Math.abs(scale - 1);
+  if (change < SMALLEST_CORRECTION.share || change * kcalOf(open) < SMALLEST_CORRECTION.mealKcal)
+    return settled;
   return settled.map((item) =>
-    item.grams && open.includes(item) ? { ...item, grams: fitGrams(Math.round(item.grams * scale)) } : item,
+    item.grams && open.includes(item) && change * kcalOf([item]) >= SMALLEST_CORRECTION.itemKcal
+      ? { ...item, grams: fitGrams(Math.round(item.grams * scale)) }
+      : item,
   );
 }
 

@@ -1,33 +1,54 @@
-import { mealTotals } from '../nutrition/totals.ts';
 import { likeness } from './fingerprint.ts';
-import { type Lesson, wasCorrected } from './lesson.ts';
-import { solveSymmetric } from './solve.ts';
+import {
+  confirmedSize,
+  estimatedSize,
+  isLikeEstimate,
+  kcalOfSize,
+  type Lesson,
+  wasCorrected,
+} from './lesson.ts';
+import { portionLessons } from './portion-lessons.ts';
+import { usualError } from './usual-error.ts';
 
-const MAX_FACTOR = 3;
-const limited = (logFactor: number) =>
-  Math.max(-Math.log(MAX_FACTOR), Math.min(Math.log(MAX_FACTOR), logFactor));
-const sizeOf = ({ estimate }: Lesson) => Math.log((estimate.kcal + 50) / 500);
+/** Fitted on weighed cafeteria plates: the likeness at which two photos show the same foods half the time... */
+const EVEN_ODDS_LIKENESS = 0.745;
+/** ...and the step in likeness that multiplies those odds by e. */
+const ODDS_STEP = 0.072;
+/** How far a meal's size may lie from the corrected estimate, in natural logs. */
+const DOUBT = 0.25;
+const LARGEST_FACTOR = 4;
+const LEAST_KCAL = 50;
 
-function covariance(a: Lesson, b: Lesson) {
-  const look = likeness(a.fingerprint, b.fingerprint);
-  return (
-    0.2 ** 2 + 0.3 ** 2 * sizeOf(a) * sizeOf(b) + 0.25 ** 2 * look + 0.3 ** 2 * Math.exp((look - 1) / 0.25)
-  );
+/** Equally likely errors of the corrected estimate: the quantiles of a logistic curve as wide as the doubt. */
+const DOUBTS = Array.from({ length: 21 }, (_, at) => (DOUBT / 1.7) * Math.log((at + 0.5) / (20.5 - at)));
+
+interface Guess {
+  size: number;
+  weight: number;
 }
 
-/** By how much this user's meals like this one have outweighed the server's estimate. */
-export function portionFactor(meal: Lesson, lessons: readonly Lesson[]): number {
-  const errors = lessons.map((lesson) =>
-    limited(Math.log(((mealTotals(lesson.items).kcal ?? 0) + 50) / (lesson.estimate.kcal + 50))),
-  );
-  const matrix = lessons.map((a, i) =>
-    Float64Array.from(
-      { length: i + 1 },
-      (_, j) => covariance(a, lessons[j]!) + (i === j ? (wasCorrected(a) ? 0.15 : 0.4) ** 2 : 0),
-    ),
-  );
-  const weights = solveSymmetric(matrix, errors);
-  return Math.exp(
-    limited(lessons.reduce((sum, lesson, i) => sum + weights[i]! * covariance(meal, lesson), 0)),
-  );
+function medianOf(guesses: Guess[]) {
+  let left = guesses.reduce((sum, { weight }) => sum + weight, 0) / 2;
+  return guesses.sort((a, b) => a.size - b.size).find(({ weight }) => (left -= weight) <= 0)!.size;
+}
+
+/**
+ * What to multiply the server's energy by. People repeat meals exactly, so the answer is the median of two kinds
+ * of guess: that this is a new meal near the corrected estimate, or that it is one of the confirmed meals again.
+ */
+export function portionFactor(meal: Lesson, allLessons: readonly Lesson[]): number {
+  const lessons = portionLessons(meal, allLessons);
+  // A few calories more or less say nothing of the amount of tea or cucumber.
+  if (meal.estimate.kcal < LEAST_KCAL || lessons.length === 0) return 1;
+  const expected = estimatedSize(meal) + usualError(meal, lessons);
+  const asNew = DOUBTS.map((doubt) => ({ size: expected + doubt, weight: 1 / DOUBTS.length }));
+  const alike = lessons.filter(({ estimate }) => isLikeEstimate(estimate.kcal, meal.estimate.kcal));
+  const asRepeat = alike.map((lesson) => {
+    // An estimate that was saved as shown vouches for estimates, not for that one figure.
+    const size = wasCorrected(lesson) ? confirmedSize(lesson) : expected;
+    const byLook = (likeness(meal.fingerprint, lesson.fingerprint) - EVEN_ODDS_LIKENESS) / ODDS_STEP;
+    return { size, weight: Math.exp(byLook - ((size - expected) / DOUBT) ** 2 / 2) };
+  });
+  const factor = kcalOfSize(medianOf([...asNew, ...asRepeat])) / meal.estimate.kcal;
+  return Math.max(1 / LARGEST_FACTOR, Math.min(LARGEST_FACTOR, factor));
 }

@@ -2,7 +2,7 @@
  * Solves `matrix · x = values` by Cholesky's method, for a symmetric positive definite matrix given as its
  * lower triangle, which is overwritten.
  */
-export function solveSymmetric(matrix: Float64Array[], values: readonly number[]): Float64Array {
+export function solveSymmetric(matrix: number[][], values: readonly number[]): Float64Array {
   const x = Float64Array.from(values);
   matrix.forEach((row, i) => {
     for (let j = 0; j <= i; j++) {

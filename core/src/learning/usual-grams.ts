@@ -1,44 +1,43 @@
 import type { MealItem } from '../meals/meal-item.ts';
 import { likeness, SAME_MEAL_LIKENESS } from './fingerprint.ts';
-import { foodKey, type Lesson } from './lesson.ts';
+import { foodKey, isLikeEstimate, type Lesson, within } from './lesson.ts';
 
-/** A photo estimated at half or twice the earlier ones shows another amount, and the habit does not apply. */
-const LIKE_ESTIMATE = 1.5;
-const LIKE_AMOUNT = 1.15;
+const SAME_AMOUNT = 1.1;
 const SERVINGS_COMPARED = 3;
 
-const within = (factor: number, a: number, b: number) => a <= b * factor && b <= a * factor;
-const scaleOf = ({ grams, estimate }: MealItem) => (grams && estimate ? grams / estimate.grams : undefined);
+const scaleOf = ({ grams, estimate }: MealItem) => (grams && estimate ? grams / estimate.grams : 1);
 
 /** Smaller or larger for the whole meal is a lesson about portions, not about one food. */
-function wasSetAlone(item: MealItem, { items }: Lesson) {
-  const scale = scaleOf(item) ?? 1;
-  const others = items.filter((other) => other !== item);
-  const scaledTogether =
-    others.length > 0 && others.every((other) => within(1.03, scale, scaleOf(other) ?? 1));
-  return item.userEdited && scale !== 1 && !scaledTogether;
-}
+const wasSetAlone = (item: MealItem, { items }: Lesson) =>
+  item.userEdited &&
+  scaleOf(item) !== 1 &&
+  (items.length === 1 || items.some((other) => !within(SAME_AMOUNT, scaleOf(item), scaleOf(other))));
 
-/** The weight the user gives this food: set once for a photo that looks the same, or in two of the last three. */
-export function usualGramsOf(item: MealItem, meal: Lesson, lessons: readonly Lesson[]): number | undefined {
+/** The earlier servings of the same food that the server saw as about the same amount, newest first. */
+function servingsLike(item: MealItem, lessons: readonly Lesson[]) {
   const key = foodKey(item);
   const estimated = item.estimate?.grams ?? 0;
-  const servings = lessons.flatMap((lesson) =>
+  return lessons.flatMap((lesson) =>
     lesson.items.flatMap((past) =>
-      past.grams &&
-      past.estimate &&
-      foodKey(past) === key &&
-      within(LIKE_ESTIMATE, past.estimate.grams, estimated)
+      past.grams && past.estimate && foodKey(past) === key && isLikeEstimate(past.estimate.grams, estimated)
         ? [{ lesson, grams: past.grams, byHand: wasSetAlone(past, lesson) }]
         : [],
     ),
   );
-  const latest = servings.slice(0, SERVINGS_COMPARED);
-  const habit =
-    servings.find(({ lesson }) => likeness(lesson.fingerprint, meal.fingerprint) >= SAME_MEAL_LIKENESS) ??
-    latest.find((a) => latest.some((b) => a !== b && within(LIKE_AMOUNT, a.grams, b.grams)));
+}
+
+/** The weight that the user keeps giving this food. Someone whose servings vary has no usual one. */
+export function usualGramsOf(item: MealItem, meal: Lesson, lessons: readonly Lesson[]): number | undefined {
+  const servings = servingsLike(item, lessons);
+  const [last] = servings;
+  if (!last) return undefined;
+  const agrees = ({ grams }: { grams: number }) => within(SAME_AMOUNT, grams, last.grams);
   // Saving what was shown keeps a habit alive, but only the user's own hand starts one.
-  const started =
-    habit && servings.some(({ grams, byHand }) => byHand && within(LIKE_AMOUNT, grams, habit.grams));
-  return started ? habit.grams : undefined;
+  if (!servings.some((serving) => serving.byHand && agrees(serving))) return undefined;
+
+  const isSteady = servings.length > 1 && servings.slice(0, SERVINGS_COMPARED).every(agrees);
+  // A food that is the whole meal is left to the portion correction, which weighs all the photos like it.
+  const isOwnPart = meal.items.length > 1 || item.gramsPerMl !== undefined;
+  const isSameMeal = likeness(last.lesson.fingerprint, meal.fingerprint) >= SAME_MEAL_LIKENESS;
+  return isSteady || (isOwnPart && isSameMeal) ? last.grams : undefined;
 }

@@ -50,7 +50,7 @@ it('never compares fingerprints of different models', async () => {
 
 it('follows a dish through rename, merge and delete', async () => {
   const { dishId } = await log(curry(1), 'Friday special');
-  const other = await log(misnamed(2), 'Leftovers');
+  const other = await log(curry(2), 'Leftovers');
   const nameFor = async (look) => (await applyLearning(diary, curry(look))).meal.name;
   expect(await nameFor(1)).toBe('Friday special');
 
