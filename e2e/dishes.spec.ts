@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
-import { chip, expectEaten, field, kcalOf, leaveEditor, logPhrase, openAt, search } from './support/logging';
+import {
+  chip,
+  expectAccessibleSheet,
+  expectEaten,
+  field,
+  kcalOf,
+  leaveEditor,
+  logPhrase,
+  openAt,
+  search,
+} from './support/logging';
 import { button, expect, expectAccessible, openTab, screen, test } from './support/test';
 
 const rows = (page: Page) => screen(page).getByRole('button', { name: /kcal, Used / });
@@ -68,7 +78,7 @@ test('dishes are found by name, ingredient, meal type, time of day, tag and favo
     ['Tags', 'Seafood', /Fish supper/],
   ] as const) {
     await button(page, filter).click();
-    if (filter === 'Tags') await expectAccessible(page);
+    if (filter === 'Tags') await expectAccessibleSheet(page);
     await chip(page, option).click();
     await expect(rows(page)).toHaveText([dish]);
     await chip(page, 'Favourites').click();
@@ -102,7 +112,7 @@ test('a dish is edited, renamed and merged, and past meals stay as they were', a
 
   await openDish(page, 'Oats');
   await button(page, 'Merge into another dish').click();
-  await expectAccessible(page);
+  await expectAccessibleSheet(page);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Morning bowl/ })

@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
-import { chip, expectEaten, field, kcalOf, leaveEditor, logPhrase, openAt, search } from './support/logging';
+import {
+  chip,
+  expectAccessibleSheet,
+  expectEaten,
+  field,
+  kcalOf,
+  leaveEditor,
+  logPhrase,
+  openAt,
+  search,
+} from './support/logging';
 import { button, expect, expectAccessible, openTab, screen, test } from './support/test';
 
 const results = (page: Page) => screen(page).getByRole('button', { name: /, \d+ kcal · / });
@@ -222,7 +232,7 @@ test('a meal added on yesterday’s view leaves today alone, until the day is co
   await expectEaten(page, 0);
 
   await button(page, 'Copy yesterday').click();
-  await expectAccessible(page);
+  await expectAccessibleSheet(page);
   await page.getByRole('switch', { name: 'Quick add' }).click();
   await button(page, 'Copy 1 meal').click();
   await expectEaten(page, breakfast);

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, expect, screen } from './test';
+import { button, expect, expectAccessible, screen } from './test';
 
 /** Screens underneath keep their fields, so each is sought on the one in front. */
 export const field = (page: Page, name: string) => screen(page).getByRole('textbox', { name, exact: true });
@@ -35,4 +35,10 @@ export async function openAt(page: Page, localTime: string) {
   await page.clock.setSystemTime(new Date(`${localTime}:00+01:00`));
   await page.goto('/');
   await expect(button(page, 'Manual')).toBeVisible();
+}
+
+/** A sheet becomes a dialog when it has faded in, which a change of theme halfway would prevent. */
+export async function expectAccessibleSheet(page: Page) {
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessible(page);
 }
