@@ -22,8 +22,6 @@ ARG HF_ENDPOINT
 RUN node server/src/cli/main.ts download
 COPY --from=web /srv/dist/web dist/web
 
-# Has glibc give large freed blocks back, which saves about 150 MB after the model has loaded.
-ENV MALLOC_MMAP_THRESHOLD_=131072
 USER 1000:1000
 EXPOSE 8787
 HEALTHCHECK --interval=10s --start-period=60s \

@@ -60,12 +60,15 @@ async function printPairing(settings: Settings, port: number) {
   const [url, ...others] = settings.PUBLIC_URL
     ? [settings.PUBLIC_URL]
     : hosts.map((host) => `http://${host}:${port}`);
+  const local = `http://${localHostOf(settings)}:${port}`;
 
-  if (url) log(await pairingInstructions({ url, token: settings.TOKEN }));
-  else log('This machine has no private network address to pair with. Join a network, or set PUBLIC_URL.');
+  log(await pairingInstructions({ url: url ?? local, token: settings.TOKEN }));
+  if (!url)
+    log(
+      'This machine is on no private network, so only a simulator on it can use that address. Join one, or set PUBLIC_URL.',
+    );
   if (others.length > 0) log(`If the phone cannot reach that address, try ${others.join(' or ')}.`);
 
-  const local = `http://${localHostOf(settings)}:${port}`;
   const query = new URLSearchParams({ url: local, token: settings.TOKEN ?? '' }).toString();
   log(`To use the web app on this machine, open ${local}/pair?${query}`);
 }
