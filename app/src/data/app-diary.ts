@@ -21,6 +21,7 @@ import { dailyUpkeep } from './upkeep/daily-upkeep';
 
 /** People open the app to log something; housekeeping waits until they have. */
 const QUIET_MS = 10_000;
+const DISHES_AFTER_MS = 2000;
 
 export const appDevice: Device = {
   sqlite,
@@ -29,7 +30,7 @@ export const appDevice: Device = {
   now: () => new Date(),
 };
 
-let current: { diary: Diary; upkeep: Subscription } | undefined;
+let current: { diary: Diary; background: Subscription[] } | undefined;
 
 const appStates = new Observable<string>((observer) => {
   const listener = AppState.addEventListener('change', (state) => observer.next(state));
@@ -56,10 +57,19 @@ const startUpkeep = (diary: Diary) =>
     )
     .subscribe();
 
+/** The Dishes tab, search and matching all want every dish, which takes a while to load after some years. */
+const keepDishesLoaded = (diary: Diary) =>
+  timer(DISHES_AFTER_MS)
+    .pipe(
+      switchMap(() => diary.dishes.all().observe()),
+      catchError(() => EMPTY),
+    )
+    .subscribe();
+
 export async function closeAppDiary() {
   const last = current;
   current = undefined;
-  last?.upkeep.unsubscribe();
+  last?.background.forEach((subscription) => subscription.unsubscribe());
   await last?.diary.close();
 }
 
@@ -68,6 +78,6 @@ export async function openAppDiary(): Promise<Diary> {
   const claim = await claimStorage();
   if (claim !== 'granted') throw new OpenError(claim);
   const diary = await openDiary(appDevice);
-  current = { diary, upkeep: startUpkeep(diary) };
+  current = { diary, background: [startUpkeep(diary), keepDishesLoaded(diary)] };
   return diary;
 }

@@ -19,13 +19,13 @@ jest.mock('../../platform/files');
 let diary;
 
 function MealCount() {
-  diary = useDiary();
-  return <Text>Meals: {useLive(diary.meals.count())}</Text>;
+  return <Text>Meals: {useLive(useDiary().meals.count())}</Text>;
 }
 
+const open = async () => (diary = await openAppDiary());
 const launch = () =>
   render(
-    <DiaryProvider open={openAppDiary} Gate={DiaryGate}>
+    <DiaryProvider open={open} Gate={DiaryGate}>
       <MealCount />
     </DiaryProvider>,
   );
