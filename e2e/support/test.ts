@@ -39,7 +39,7 @@ export async function openApp(page: Page) {
 /** Runs axe on what is showing, in both themes. */
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.emulateMedia({ colorScheme });
     // Retried, since a colour may be caught halfway through a transition.
     await expect(async () => {
       const { violations } = await new AxeBuilder({ page }).analyze();

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -15,7 +15,7 @@ export const clockTimeSchema = z.iso.time({ precision: -1 });
 export const MINUTES_PER_DAY = 24 * 60;
 
 export const toTimestamp = (moment: Date) => formatISO(moment);
-export const toLocalDate = (moment: Date) => format(moment, 'yyyy-MM-dd');
+export const toLocalDate = (moment: Date) => lightFormat(moment, 'yyyy-MM-dd');
 export const localDateOf = (timestamp: string) => timestamp.slice(0, 10);
 export const clockTimeOf = (timestamp: string) => timestamp.slice(11, 16);
 export const minutesOf = (clockTime: string) =>
@@ -38,5 +38,5 @@ export const timestampOn = (localDate: string | undefined, now: Date) =>
   toTimestamp(
     localDate === undefined || localDate === toLocalDate(now)
       ? now
-      : momentAt(localDate, format(now, 'HH:mm:ss')),
+      : momentAt(localDate, lightFormat(now, 'HH:mm:ss')),
   );
