@@ -112,6 +112,23 @@ test('an estimate that was fitted to the user says so, and can be taken back', a
   await expect(firstAmount(page)).toHaveValue(estimate);
 });
 
+test('a food is replaced from search and keeps its amount', async ({ page }) => {
+  await addPhoto(page);
+  await firstAmount(page).fill('77');
+  await itemRows(page)
+    .first()
+    .getByRole('button', { name: /^Edit / })
+    .click();
+  await button(page, 'Replace with another food').click();
+  await page.getByLabel('Search foods').fill('bagel');
+  await button(page, /^Bagel/)
+    .first()
+    .click();
+  await expect(itemRows(page).first()).toHaveAccessibleName('Bagel');
+  await expect(firstAmount(page)).toHaveValue('77');
+  await expect(page.getByLabel('Meal name')).toHaveValue(/^Bagel/);
+});
+
 test('an alternative, a larger meal and a spoon of oil take one tap each', async ({ page }) => {
   await addPhoto(page);
   const chip = itemRows(page)

@@ -91,6 +91,24 @@ test('a correction is saved with what the server first said', async () => {
   });
 });
 
+test('only the sum of the items is shown, whatever total came with them', async () => {
+  const meal = recognizedMeal();
+  await review({ ...meal, estimate: { ...meal.estimate, kcal: 9999 } });
+  expect(await screen.findByLabelText('Meal total')).toHaveTextContent(/^231 kcal/);
+  await press('Remove Banana');
+  expect(screen.getByLabelText('Meal total')).toHaveTextContent(/^142 kcal/);
+});
+
+test('a food without nutrients is flagged, also beside Save', async () => {
+  const [oatmeal, banana] = OATMEAL_REPLY.items;
+  await review(recognizedMeal({ ...OATMEAL_REPLY, items: [oatmeal, { ...banana, per100g: undefined }] }));
+  expect(await screen.findByText('1 not counted')).toBeOnTheScreen();
+  await press(/^Banana: Calories unknown/);
+  await type('Calories', '90');
+  await press('Done');
+  expect(screen.getByLabelText('Meal total')).toHaveTextContent(/^232 kcal/);
+});
+
 test('a meal without items cannot be saved', async () => {
   await review();
   await press('Remove Oatmeal');

@@ -107,6 +107,7 @@ export const photo: typeof english = {
     when: 'Wann',
     portions: 'Portionen',
     foods: (count) => `${count} Lebensmittel`,
+    withoutKcal: (count) => `${count} ohne Angabe`,
     savedTo: (date) => `Gespeichert für ${date}`,
     goneTitle: 'Diese Mahlzeit gibt es nicht mehr',
     gone: 'Sie steht nicht mehr in deinem Tagebuch.',

@@ -106,6 +106,7 @@ export const photo = {
     when: 'When',
     portions: 'Portions',
     foods: (count: number) => (count === 1 ? '1 food' : `${count} foods`),
+    withoutKcal: (count: number) => `${count} not counted`,
     savedTo: (date: string) => `Saved to ${date}`,
     goneTitle: 'This meal is gone',
     gone: 'It is no longer in your diary.',

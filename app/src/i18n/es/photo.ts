@@ -105,6 +105,7 @@ export const photo: typeof english = {
     when: 'Cuándo',
     portions: 'Raciones',
     foods: (count) => (count === 1 ? '1 alimento' : `${count} alimentos`),
+    withoutKcal: (count) => `${count} sin datos`,
     savedTo: (date) => `Guardada en ${date}`,
     goneTitle: 'Esta comida ya no existe',
     gone: 'Ya no está en tu diario.',

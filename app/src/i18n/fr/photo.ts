@@ -107,6 +107,7 @@ export const photo: typeof english = {
     when: 'Quand',
     portions: 'Portions',
     foods: (count) => (count < 2 ? `${count} aliment` : `${count} aliments`),
+    withoutKcal: (count) => `${count} sans valeurs`,
     savedTo: (date) => `Enregistré au ${date}`,
     goneTitle: 'Ce repas n’existe plus',
     gone: 'Il n’est plus dans votre journal.',

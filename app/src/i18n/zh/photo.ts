@@ -79,6 +79,7 @@ export const photo: typeof english = {
     when: '时间',
     portions: '份数',
     foods: (count) => `${count} 种食物`,
+    withoutKcal: (count) => `${count} 种热量未知`,
     savedTo: (date) => `已保存到${date}`,
     goneTitle: '这一餐已不存在',
     gone: '它已不在你的日记中。',

@@ -5,16 +5,18 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n/locale';
 import { Icon } from '../icon';
-import { radius, space, useColors } from '../theme';
+import { column, radius, space, useColors } from '../theme';
 import { Touchable } from '../touchable';
 
-/** A quarter of the window, so that the first foods show beneath it on any phone. A tap shows all of it. */
+/** Low enough for the first foods to show beneath it on any phone. A tap shows all of it. */
 export function MealPhoto({ uri }: { uri: string | undefined }) {
   const label = useMessages().photo.meal.photo;
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(1);
   const [whole, setWhole] = useState(false);
-  const size = whole ? { aspectRatio } : { height: Math.round(height / 4) };
+  const size = whole
+    ? { aspectRatio }
+    : { height: Math.round(height / (width < column.maxWidth ? 4 : 2.75)) };
   return (
     <Touchable
       label={label}

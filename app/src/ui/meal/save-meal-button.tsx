@@ -1,5 +1,5 @@
 import { canSaveItems, type MealItem } from '@tracker/core/meals/meal-item';
-import { mealTotals } from '@tracker/core/nutrition/totals';
+import { itemNutrients, mealTotals } from '@tracker/core/nutrition/totals';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { Button } from '../button';
@@ -10,12 +10,13 @@ import { Text } from '../text';
 export function SaveMealButton({ items, onPress }: { items: readonly MealItem[]; onPress: () => unknown }) {
   const { messages: t, format } = useLocale();
   const valid = canSaveItems(items);
+  const unknown = items.filter((item) => itemNutrients(item).kcal === undefined).length;
   return (
     <Row gap="md">
       <Stack accessible style={styles.total}>
         <Text variant="heading">{format.kcal(valid ? mealTotals(items).kcal : undefined)}</Text>
-        <Text variant="caption" color="muted">
-          {t.photo.meal.foods(items.length)}
+        <Text variant="caption" color={unknown > 0 ? 'caution' : 'muted'}>
+          {unknown > 0 ? t.photo.meal.withoutKcal(unknown) : t.photo.meal.foods(items.length)}
         </Text>
       </Stack>
       <Button label={t.common.save} disabled={!valid} onPress={onPress} style={styles.save} />
