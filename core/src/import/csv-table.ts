@@ -3,6 +3,7 @@ import { ImportError } from './problems.ts';
 import { HEADER_SEARCH_ROWS, headerRowIn, type Table, tableOf } from './table.ts';
 
 const SEPARATORS = [',', ';', '\t'];
+const MAX_ROWS = 500_000;
 const HEADER_SEARCH_CHARACTERS = 50_000;
 
 export function csvTable(name: string, written: string): Table | undefined {
@@ -16,8 +17,9 @@ export function csvTable(name: string, written: string): Table | undefined {
   );
   if (!delimiter) return undefined;
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: MAX_ROWS + 1 });
+  if (data.length > MAX_ROWS) throw new ImportError('tooManyRows', MAX_ROWS);
   const quote = errors.find(({ type }) => type === 'Quotes');
   if (quote) throw new ImportError('openQuote', (quote.row ?? 0) + 1);
-  return tableOf(name, data, delimiter === ',' ? '.' : undefined);
+  return tableOf(name, data, delimiter);
 }

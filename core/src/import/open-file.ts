@@ -2,7 +2,6 @@ import { type Unzipped, unzipSync } from 'fflate';
 import { csvTable } from './csv-table.ts';
 import { ImportError } from './problems.ts';
 import type { Table } from './table.ts';
-import { workbookTables } from './workbook-tables.ts';
 
 const MB = 1024 * 1024;
 /** Ten years of Cronometer's widest export are about 25 MB; a zip may also carry photos, which are not read. */
@@ -30,7 +29,8 @@ export async function openFile({ name, bytes }: PickedFile): Promise<Source[]> {
   if (!isZip) return openText({ name, bytes });
 
   const entries = unzip(bytes, /\.(csv|json|xml|rels)$/i);
-  if ('xl/workbook.xml' in entries) return workbookTables(entries);
+  // Few imports are workbooks, so their reader stays out of the app's first download.
+  if ('xl/workbook.xml' in entries) return (await import('./workbook-tables.ts')).workbookTables(entries);
   return Object.entries(entries)
     .filter(([path, content]) => /\.(csv|json)$/i.test(path) && content.length > 8)
     .flatMap(([path, content]) => openText({ name: path, bytes: content }));

@@ -3,6 +3,7 @@ export const PROBLEMS = {
   empty: () => 'The file is empty. Export it again.',
   tooLarge: (megabytes: string) => `The file holds more than ${megabytes} MB. Export a shorter period.`,
   tooManyFiles: (count: string) => `The zip holds more than ${count} files. Pick the food log inside it.`,
+  tooManyRows: (count: string) => `The file has more than ${count} rows. Export a shorter period.`,
   damagedZip: () => 'The zip or workbook is cut off, damaged or has a password. Download it again.',
   farCell: () => 'The workbook has cells past row 199,999 or column ZZ. Save the food log as CSV.',
   notUtf8: (file: string) => `${file} is not UTF-8 text. Use the original export, or save it as “CSV UTF-8”.`,

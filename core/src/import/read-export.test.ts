@@ -88,6 +88,7 @@ describe('refusals', () => {
     ['openQuote', csv('2024-03-04,Lunch,500,"cut off')],
     ['mixedDates', csv('25/04/2024,Lunch,500,', '04/25/2024,Lunch,500,')],
     ['noReadableRows', csv('yesterday,Lunch,500,')],
+    ['tooManyRows', csv() + '\n'.repeat(500_000)],
     ['farCell', workbookOf(samples.macroFactorSheets, 900_000_000)],
     ['tooManyFiles', zipOf(Object.fromEntries(Array.from({ length: 20_001 }, (_, at) => [at, ''])))],
   ])('%s', async (problem, content) => {

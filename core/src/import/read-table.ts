@@ -19,12 +19,11 @@ export const cellsOf = (table: Table, column: string) =>
   table.rows.map((cells) => cells[table.columns.get(column) ?? -1]?.trim() ?? '');
 
 function numberParser(table: Table, ask: Ask) {
+  // Where the numbers themselves do not tell, a workbook or a comma-separated file uses the point.
+  const implied = (table.separator ?? ',') === ',' ? '.' : undefined;
   let mark: DecimalMark | undefined;
   const markFor = (example: string) =>
-    (mark ??=
-      decimalMarkIn(table.rows) ??
-      table.decimalMark ??
-      (ask('decimalMark', example) === 'comma' ? ',' : '.'));
+    (mark ??= decimalMarkIn(table.rows) ?? implied ?? (ask('decimalMark', example) === 'comma' ? ',' : '.'));
   return (text: string) => readNumber(text, markFor);
 }
 

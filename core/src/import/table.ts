@@ -1,4 +1,3 @@
-import type { DecimalMark } from '../text/decimal.ts';
 import { normalizeName } from '../text/normalize.ts';
 
 /** A CSV file or one sheet of a workbook, from its header down. */
@@ -10,8 +9,8 @@ export interface Table {
   rows: string[][];
   /** The number that a spreadsheet shows beside the first of `rows`. */
   firstRow: number;
-  /** What the container implies, where the numbers themselves do not tell. */
-  decimalMark?: DecimalMark;
+  /** Absent in a workbook. */
+  separator?: string;
 }
 
 /** Waistline translates its headers. */
@@ -44,11 +43,11 @@ export const headerRowIn = (rows: readonly string[][]) =>
     return names.includes('date') && names.some((name) => name !== 'date' && /^\D/.test(name));
   });
 
-export function tableOf(name: string, rows: string[][], decimalMark?: DecimalMark): Table | undefined {
+export function tableOf(name: string, rows: string[][], separator?: string): Table | undefined {
   const at = headerRowIn(rows);
   const header = rows[at]?.slice(0, MAX_COLUMNS);
   if (!header) return undefined;
   // Reversed, so that the first of two equal names wins.
   const columns = new Map(header.map((cell, position) => [columnName(cell), position] as const).reverse());
-  return { name, columns, width: header.length, rows: rows.slice(at + 1), firstRow: at + 2, decimalMark };
+  return { name, columns, width: header.length, rows: rows.slice(at + 1), firstRow: at + 2, separator };
 }

@@ -26,7 +26,6 @@ export async function workbookTables(parts: Unzipped): Promise<Table[]> {
         tableOf(
           sheet,
           data.map((cells) => cells.map(textOf)),
-          '.',
         ) ?? [],
     );
   } catch {

@@ -2,7 +2,10 @@ import type { Fingerprint } from '../recognition/contract.ts';
 
 export const FINGERPRINTS_PER_DISH = 5;
 
-/** Two photos this alike are taken to show the same meal. */
+/** A logistic fit on pairs of weighed cafeteria plates: the odds that two photos this alike show the same foods. */
+export const sameMealOdds = (likeness: number) => Math.exp((likeness - 0.745) / 0.072);
+
+/** Odds of four to one: enough to carry a correction over without asking. */
 export const SAME_MEAL_LIKENESS = 0.85;
 
 const directions = new WeakMap<Fingerprint, Float32Array>();

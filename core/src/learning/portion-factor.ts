@@ -1,4 +1,4 @@
-import { likeness } from './fingerprint.ts';
+import { likeness, sameMealOdds } from './fingerprint.ts';
 import {
   confirmedSize,
   estimatedSize,
@@ -10,10 +10,6 @@ import {
 import { portionLessons } from './portion-lessons.ts';
 import { usualError } from './usual-error.ts';
 
-/** Fitted on weighed cafeteria plates: the likeness at which two photos show the same foods half the time... */
-const EVEN_ODDS_LIKENESS = 0.745;
-/** ...and the step in likeness that multiplies those odds by e. */
-const ODDS_STEP = 0.072;
 /** How far a meal's size may lie from the corrected estimate, in natural logs. */
 const DOUBT = 0.25;
 const LARGEST_FACTOR = 4;
@@ -46,8 +42,8 @@ export function portionFactor(meal: Lesson, allLessons: readonly Lesson[]): numb
   const asRepeat = alike.map((lesson) => {
     // An estimate that was saved as shown vouches for estimates, not for that one figure.
     const size = wasCorrected(lesson) ? confirmedSize(lesson) : expected;
-    const byLook = (likeness(meal.fingerprint, lesson.fingerprint) - EVEN_ODDS_LIKENESS) / ODDS_STEP;
-    return { size, weight: Math.exp(byLook - ((size - expected) / DOUBT) ** 2 / 2) };
+    const odds = sameMealOdds(likeness(meal.fingerprint, lesson.fingerprint));
+    return { size, weight: odds * Math.exp(-(((size - expected) / DOUBT) ** 2) / 2) };
   });
   const factor = kcalOfSize(medianOf([...asNew, ...asRepeat])) / meal.estimate.kcal;
   return Math.max(1 / LARGEST_FACTOR, Math.min(LARGEST_FACTOR, factor));

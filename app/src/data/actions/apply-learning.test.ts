@@ -30,7 +30,7 @@ it('offers a dish that was never photographed by its name and items', async () =
   expect(await offersFor(curry(1))).toEqual([['Curry', true]]);
 });
 
-it('offers the closest dish and two runners-up', async () => {
+it('offers the closest dish and two runners-up, and is not sure while they look so alike', async () => {
   const photo = misnamed(1);
   const dishes = [1, 2, 3, 4].map((shot) =>
     aDish({ id: `${shot}`, fingerprints: [fingerprintOf(1, -shot)] }),
@@ -38,7 +38,7 @@ it('offers the closest dish and two runners-up', async () => {
   await diary.dishes.put([...dishes, aDish({ id: 'same', fingerprints: [photo.fingerprint] })]);
   const { offers } = await applyLearning(diary, photo);
   expect(offers).toHaveLength(3);
-  expect(offers[0].dish.id).toBe('same');
+  expect(offers[0]).toMatchObject({ dish: { id: 'same' }, likely: false });
 });
 
 it('never compares fingerprints of different models', async () => {

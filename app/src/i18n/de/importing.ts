@@ -26,6 +26,7 @@ export const importing: typeof english = {
       `Die Datei enthält mehr als ${megabytes} MB. Exportiere einen kürzeren Zeitraum.`,
     tooManyFiles: (limit) =>
       `Die ZIP-Datei enthält mehr als ${limit} Dateien. Wähle das Essensprotokoll darin.`,
+    tooManyRows: (limit) => `Die Datei hat mehr als ${limit} Zeilen. Exportiere einen kürzeren Zeitraum.`,
     damagedZip: () =>
       'Die ZIP-Datei oder Arbeitsmappe ist unvollständig, beschädigt oder hat ein Passwort. Lade sie erneut herunter.',
     farCell: () =>

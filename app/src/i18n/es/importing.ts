@@ -25,6 +25,7 @@ export const importing: typeof english = {
     tooLarge: (megabytes) => `El archivo contiene más de ${megabytes} MB. Exporta un periodo más corto.`,
     tooManyFiles: (limit) =>
       `El zip contiene más de ${limit} archivos. Elige el registro de comidas de su interior.`,
+    tooManyRows: (limit) => `El archivo tiene más de ${limit} filas. Exporta un periodo más corto.`,
     damagedZip: () => 'El zip o el libro está incompleto, dañado o tiene contraseña. Descárgalo de nuevo.',
     farCell: () =>
       'El libro tiene celdas más allá de la fila 199 999 o la columna ZZ. Guarda el registro de comidas como CSV.',

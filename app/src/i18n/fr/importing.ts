@@ -25,6 +25,7 @@ export const importing: typeof english = {
     tooLarge: (megabytes) => `Le fichier contient plus de ${megabytes} Mo. Exportez une période plus courte.`,
     tooManyFiles: (limit) =>
       `Le zip contient plus de ${limit} fichiers. Choisissez le journal alimentaire qu’il contient.`,
+    tooManyRows: (limit) => `Le fichier a plus de ${limit} lignes. Exportez une période plus courte.`,
     damagedZip: () =>
       'Le zip ou le classeur est tronqué, endommagé ou protégé par un mot de passe. Téléchargez-le à nouveau.',
     farCell: () =>

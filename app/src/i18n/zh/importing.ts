@@ -21,6 +21,7 @@ export const importing: typeof english = {
     empty: () => '文件是空的，请重新导出。',
     tooLarge: (megabytes) => `文件内容超过 ${megabytes} MB，请导出较短的时间段。`,
     tooManyFiles: (limit) => `zip 中的文件超过 ${limit} 个，请选择其中的饮食记录。`,
+    tooManyRows: (limit) => `文件超过 ${limit} 行，请导出较短的时间段。`,
     damagedZip: () => 'zip 或工作簿不完整、已损坏或设有密码，请重新下载。',
     farCell: () => '工作簿的单元格超出第 199999 行或 ZZ 列，请将饮食记录另存为 CSV。',
     notUtf8: (file) => `${file} 不是 UTF-8 文本。请使用原始导出文件，或另存为“CSV UTF-8”。`,
