@@ -116,7 +116,7 @@ test('a label that does not add up counts for nothing until it is checked', asyn
 
   await button(page, 'Close').click();
   await expect(dayTotal(page, 0)).toBeVisible();
-  await button(page, /Review/).click();
+  await button(page, /tap to review/).click();
   await field(page, 'Fat').fill('9,5');
   await button(page, 'Continue').click();
   await page.getByRole('checkbox', { name: /^2 servings/ }).click();

@@ -1,11 +1,11 @@
 import type { CustomFoodFields } from '../logging/custom-food.ts';
-import { NUTRIENT_KEYS, type Nutrients, scaleNutrients } from '../nutrition/nutrients.ts';
+import { NUTRIENT_KEYS, type NutrientKey, type Nutrients, scaleNutrients } from '../nutrition/nutrients.ts';
 import type { RecognizedItem } from '../recognition/contract.ts';
 
 /** A product's values in the form that the user checks, and the ones that need it. */
 export interface ProductDraft {
   fields: CustomFoodFields;
-  doubtful: (keyof CustomFoodFields)[];
+  doubtful: (NutrientKey | 'serving')[];
 }
 
 /** Oil, cream and ice cream are sold by volume too. */

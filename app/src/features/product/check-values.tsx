@@ -27,7 +27,9 @@ export function CheckValues({
   onChange,
   onChecked,
 }: CheckValuesProps) {
-  const t = useMessages().packages.check;
+  const { common, logging, packages } = useMessages();
+  const t = packages.check;
+  const names = { ...common.nutrient, serving: logging.customFood.serving };
   const withName = (fields: CustomFoodFields) => ({ ...fields, name: fields.name.trim() || defaultName });
   const form = useFields(z.preprocess(withName, customFoodSchema), draft.fields);
   const [questioned, setQuestioned] = useState(false);
@@ -38,7 +40,8 @@ export function CheckValues({
     onChange();
   };
   const cautionOf = (field: keyof CustomFoodFields) => {
-    if (!draft.doubtful.includes(field) || form.values[field] !== draft.fields[field]) return undefined;
+    if (!draft.doubtful.some((doubted) => doubted === field) || form.values[field] !== draft.fields[field])
+      return undefined;
     return form.values[field] === undefined ? t.unread : t.field;
   };
   const next = () => {
@@ -62,7 +65,9 @@ export function CheckValues({
       footer={question || <Button label={t.next} onPress={next} />}
     >
       {photoUri && <MealPhoto uri={photoUri} />}
-      {draft.doubtful.length > 0 && <Notice tone="caution" message={t.notice} />}
+      {draft.doubtful.length > 0 && (
+        <Notice tone="caution" message={t.notice(draft.doubtful.map((field) => names[field]))} />
+      )}
       <CustomFoodInputs form={{ ...form, set }} cautionOf={cautionOf} namePlaceholder={defaultName} />
     </Screen>
   );

@@ -15,7 +15,7 @@ export const packages: typeof english = {
   },
   check: {
     title: 'Werte prüfen',
-    notice: 'Vergleiche die markierten Werte mit der Verpackung.',
+    notice: (fields) => `Vergleiche mit der Verpackung: ${fields.join(', ')}.`,
     field: 'Bitte prüfen',
     unread: 'Nicht gelesen',
     next: 'Weiter',

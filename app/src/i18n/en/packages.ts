@@ -14,7 +14,7 @@ export const packages = {
   },
   check: {
     title: 'Check the values',
-    notice: 'Compare the marked values with the package.',
+    notice: (fields: string[]) => `Compare with the package: ${fields.join(', ')}.`,
     field: 'Check this',
     unread: 'Not read',
     next: 'Continue',

@@ -15,7 +15,7 @@ export const packages: typeof english = {
   },
   check: {
     title: 'Revisa los valores',
-    notice: 'Compara los valores marcados con el envase.',
+    notice: (fields) => `Compara con el envase: ${fields.join(', ')}.`,
     field: 'Revísalo',
     unread: 'No se leyó',
     next: 'Continuar',

@@ -15,7 +15,7 @@ export const packages: typeof english = {
   },
   check: {
     title: 'Vérifier les valeurs',
-    notice: 'Comparez les valeurs signalées avec l’emballage.',
+    notice: (fields) => `Comparez avec l’emballage : ${fields.join(', ')}.`,
     field: 'À vérifier',
     unread: 'Non lu',
     next: 'Continuer',

@@ -15,7 +15,7 @@ export const packages: typeof english = {
   },
   check: {
     title: '核对数值',
-    notice: '请对照包装核对标出的数值。',
+    notice: (fields) => `请对照包装核对：${fields.join('、')}。`,
     field: '请核对',
     unread: '未能读取',
     next: '继续',

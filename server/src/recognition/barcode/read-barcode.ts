@@ -30,19 +30,21 @@ async function scan(image: Sharp): Promise<Scan[]> {
 const gtinOf = (found: Scan) => toGtin(printedTextOf(found));
 const firmAmong = (scans: Scan[]) => scans.filter((found) => isFirmScan(found, scans)).map(gtinOf)[0];
 
-/** One quick look at the bars, for a package that may happen to show them. */
-export const glanceAtBarcode = async (photo: Photo) => firmAmong(await scan(imageOf(photo)));
+function doubled(photo: Photo, maxEdge: number) {
+  const edge = Math.min(maxEdge, 2 * Math.max(photo.width, photo.height));
+  return imageOf(photo).resize(edge, edge, { fit: 'inside' });
+}
+
+/** A quick look at the bars, for a package that may happen to show them. */
+export const glanceAtBarcode = async (photo: Photo) =>
+  firmAmong(await scan(doubled(photo, MAX_ENLARGED_EDGE)));
 
 /** For a photo of a barcode. A faint reading must agree with a sharpened one or with the printed digits. */
 export async function readBarcode(photo: Photo, reader: TextReader | undefined): Promise<string | undefined> {
-  const doubled = (limit: number) => {
-    const edge = Math.min(limit, 2 * Math.max(photo.width, photo.height));
-    return imageOf(photo).resize(edge, edge, { fit: 'inside' });
-  };
-  const enlarged = () => doubled(MAX_ENLARGED_EDGE);
+  const enlarged = () => doubled(photo, MAX_ENLARGED_EDGE);
   // Rows are scanned level or upright, so bars at a slant are missed unless the photo is turned.
   const turnedBy = (degrees: number) => () =>
-    doubled(MAX_TURNED_EDGE).rotate(degrees, { background: 'white' });
+    doubled(photo, MAX_TURNED_EDGE).rotate(degrees, { background: 'white' });
   const faint: Scan[] = [];
   for (const view of [() => imageOf(photo), enlarged, turnedBy(30), turnedBy(-30)]) {
     const found = await scan(view());

@@ -15,8 +15,8 @@ export interface PackageLook {
   mayShowLabel: boolean;
   mayShowBarcode: boolean;
   mayShowFront: boolean;
-  /** It looks more like shampoo, medicine or a book than like groceries. */
-  seemsInedible: boolean;
+  /** By how many logits it looks more like shampoo, medicine or a book than like groceries. */
+  inedibleLead: number;
 }
 
 export const LOOK_OF_LABEL: PackageLook = {
@@ -24,7 +24,7 @@ export const LOOK_OF_LABEL: PackageLook = {
   mayShowLabel: true,
   mayShowBarcode: false,
   mayShowFront: false,
-  seemsInedible: false,
+  inedibleLead: 0,
 };
 
 // In logits. On photos of meals the first stays under 1.5 and the second under 13.
@@ -60,7 +60,7 @@ export function createGate() {
       mayShowLabel: isClose(logits.label),
       mayShowBarcode: isClose(logits.barcode),
       mayShowFront: !showsBack || logits.front > print - CLOSE_SECOND,
-      seemsInedible: logitOf(inedible) > logits.front,
+      inedibleLead: logitOf(inedible) - Math.max(logits.front, logits.label),
     };
   };
 }

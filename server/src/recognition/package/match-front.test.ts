@@ -44,5 +44,7 @@ test('the look tells apart what reads the same', () => {
   expect(match('Apple', ['applesauce', 'jam']).foodRef).toBe('applesauce');
 });
 
+test('"The" is not tea', () => expect(match('The\nOriginal', ['milk', 'tea']).foodRef).toBe('milk'));
+
 test('a hint counts like print', () =>
   expect(match('', ['milk', 'drinking-yogurt', 'kefir'], 'kefir').foodRef).toBe('kefir'));

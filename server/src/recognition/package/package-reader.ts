@@ -2,7 +2,8 @@ import { labelItem } from '@tracker/core/labels/label-item';
 import { isNutritionHeading } from '@tracker/core/labels/row-names';
 import type { TextLine } from '@tracker/core/labels/text-line';
 import type { RecognitionResult } from '@tracker/core/recognition/contract';
-import { hasOcrModels, openTextReader, readPlaces, type TextReader } from '../../models/ocr/text-reader.ts';
+import { optionalTextReader } from '../../models/ocr/optional-reader.ts';
+import { readPlaces, type TextReader } from '../../models/ocr/text-reader.ts';
 import { glanceAtBarcode, readBarcode } from '../barcode/read-barcode.ts';
 import { type PackageText, readLabel } from '../label/read-label.ts';
 import type { Photo } from '../photo.ts';
@@ -21,6 +22,9 @@ interface Clues {
 }
 
 const UNNAMED = 'Packaged food';
+const NO_FOOD: PackageResult = { kind: 'no-food', name: '', items: [] };
+/** Shampoo names milk and honey too, so past this lead the words do not count. */
+const CLEARLY_INEDIBLE = 2;
 const FRONT = { area: 200_000, budget: 60 };
 
 async function readLargestPrint(reader: TextReader, photo: Photo): Promise<TextLine[]> {
@@ -39,16 +43,11 @@ async function readText(reader: TextReader, photo: Photo, look: PackageLook): Pr
   return { label: found?.label, lines: lines.length > 0 ? lines : (found?.lines ?? []) };
 }
 
-/** Loads its models and tables when a photo first needs them. The OCR models may arrive late, or never. */
+/** Loads its models and tables when a photo first needs them.  */
 export function createPackageReader(ocrFolder: string, threads: number) {
-  let opened: Promise<TextReader> | undefined;
+  const textReader = optionalTextReader(ocrFolder, threads);
   let everyday: Promise<EverydayFoods> | undefined;
   let branded: BrandedFoods | undefined;
-
-  async function textReader() {
-    if (!opened && !hasOcrModels(ocrFolder)) return undefined;
-    return (opened ??= openTextReader(ocrFolder, threads));
-  }
 
   return async function readPackage(photo: Photo, { look, looks, hint }: Clues): Promise<PackageResult> {
     const reader = await textReader();
@@ -59,6 +58,7 @@ export function createPackageReader(ocrFolder: string, threads: number) {
       return { kind: 'label', name: UNNAMED, barcode, items: [labelItem(text.label, UNNAMED)] };
     const nothingRead = { name: '', items: [], ...(!reader && { lacksOcr: true }) };
     if (barcode) return { kind: 'barcode', barcode, ...nothingRead };
+    if (look.side !== 'barcode' && look.inedibleLead > CLEARLY_INEDIBLE) return NO_FOOD;
     const unread = look.side === 'front' ? undefined : { kind: look.side, ...nothingRead };
     if (unread && !look.mayShowFront) return unread;
 
@@ -69,8 +69,6 @@ export function createPackageReader(ocrFolder: string, threads: number) {
       () => (branded ??= loadBrandedFoods()),
     );
     if (unread && !isNamed) return unread;
-    return look.seemsInedible && !isNamed
-      ? { kind: 'no-food', name: '', items: [] }
-      : { kind: 'food', name: item.name, items: [item] };
+    return look.inedibleLead > 0 && !isNamed ? NO_FOOD : { kind: 'food', name: item.name, items: [item] };
   };
 }
