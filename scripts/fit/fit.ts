@@ -12,7 +12,7 @@ import { FINGERPRINT_AXES_URL } from '../../server/src/recognition/plate/fingerp
 import { FITTED_URL, serializeFitted } from '../../server/src/recognition/plate/fitted.ts';
 import { createFoodIndex } from '../../server/src/recognition/plate/food-index.ts';
 import { describeScene, sightOf } from '../../server/src/recognition/plate/scene.ts';
-import { tokensOf } from './cached-tokens.ts';
+import { pixelsOf, tokensOf } from './cached-tokens.ts';
 import { crossValidate } from './cross-validate.ts';
 import { fitFingerprint } from './fit-fingerprint.ts';
 import { fitSurfaces } from './fit-surfaces.ts';
@@ -41,11 +41,10 @@ const photos = [];
 for (const { file } of labels) photos.push(await tokensOf(tower, join(folder, file), values.cache));
 
 console.error('Fitting the surface probe…');
-const surfaces = await fitSurfaces(
-  photos.filter((_, i) => i % 4 === 0),
-  tower,
-  multiply,
-);
+const sample = [];
+for (let i = 0; i < labels.length; i += 4)
+  sample.push({ tokens: photos[i]!, rgb: await pixelsOf(join(folder, labels[i]!.file)) });
+const surfaces = await fitSurfaces(sample, tower, multiply);
 const scenes = [];
 for (const tokens of photos) scenes.push(await describeScene(tower, surfaces, await sightOf(tower, tokens)));
 const plates = platesOf(labels, scenes);

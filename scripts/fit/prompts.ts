@@ -8,8 +8,8 @@ export function shippedPrompts() {
   const prompts = [
     PACKAGE_PROMPTS,
     plate.NON_FOOD_PROMPTS,
-    plate.ON_RICE_PROMPTS,
-    plate.WITHOUT_RICE_PROMPTS,
+    ...plate.RICE_CONTRAST,
+    ...plate.SIZE_CONTRASTS.flat(),
     ...plate.COUNT_PROMPTS,
     ...plate.PIZZA_COUNT_PROMPTS,
     ...plate.SURFACE_PROMPTS,

@@ -1,4 +1,4 @@
-import { CholeskyDecomposition, Matrix } from 'ml-matrix';
+import { CholeskyDecomposition, Matrix, solve } from 'ml-matrix';
 import { chanceFrom } from '../../server/src/recognition/plate/odds.ts';
 import type { Vector } from '../../server/src/recognition/plate/vectors.ts';
 
@@ -26,6 +26,11 @@ export function solveRidge(
   }
   const solved = new CholeskyDecomposition(system).solve(new Matrix(targets).transpose());
   return targets.map((_, column) => Float32Array.from(solved.getColumn(column)));
+}
+
+export function fitLinear(cases: { signs: number[]; target: number }[]) {
+  const inputs = new Matrix(cases.map(({ signs }) => [1, ...signs]));
+  return solve(inputs, Matrix.columnVector(cases.map(({ target }) => target))).to1DArray();
 }
 
 /** Logistic regression by Newton's method. */

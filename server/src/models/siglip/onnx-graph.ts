@@ -10,6 +10,9 @@ const OPSET = 20;
 const CONTRIB_DOMAIN = 'com.microsoft';
 const CONTRIB_OPS = new Set(['DynamicQuantizeMatMul', 'FastGelu', 'FusedMatMul', 'MultiHeadAttention']);
 const FLOAT = 1;
+const SMALL_BYTES = 1024;
+const MAX_WEIGHT_BYTES = 2 ** 29;
+const WEIGHTS_FILE = 'weights';
 
 // The numbers below are the field numbers of onnx.proto.
 const encode = (...fields: Uint8Array[][]) => fields.flat();
@@ -21,7 +24,6 @@ const float = (field: number, value: number) => [
 ];
 const text = (field: number, value: string) => nested(field, [Buffer.from(value)]);
 
-/** Messages stay lists of chunks, so that weights are copied once however deeply they nest. */
 function nested(field: number, chunks: Uint8Array[]): Uint8Array[] {
   const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
   return [new BinaryWriter().tag(field, WireType.LengthDelimited).uint32(length).finish(), ...chunks];
@@ -45,6 +47,8 @@ const floatValue = (name: string) => encode(text(1, name), nested(2, nested(1, i
 export class OnnxGraph {
   #chunks: Uint8Array[] = [];
   #values = 0;
+  /** Weights inside the model would be copied twice more, and the allocator would keep that memory. */
+  #weights = new ArrayBuffer(0, { maxByteLength: MAX_WEIGHT_BYTES });
 
   input(name: string) {
     this.#chunks.push(...nested(11, floatValue(name)));
@@ -59,10 +63,9 @@ export class OnnxGraph {
   constant(data: TensorData, shape: number[] = [data.length]) {
     const name = `v${this.#values++}`;
     const bytes = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
+    const content = bytes.length < SMALL_BYTES ? nested(9, [bytes]) : this.#store(bytes);
     const dims = shape.map((size) => int(1, size));
-    this.#chunks.push(
-      ...nested(5, encode(...dims, int(2, elementType(data)), text(8, name), nested(9, [bytes]))),
-    );
+    this.#chunks.push(...nested(5, encode(...dims, int(2, elementType(data)), text(8, name), content)));
     return name;
   }
 
@@ -77,18 +80,37 @@ export class OnnxGraph {
   }
 
   /** Hands the graph to the runtime and lets go of the weights. */
-  start(threads: number) {
+  async start(threads: number) {
     const graph = nested(7, encode(text(2, 'graph'), this.#chunks.splice(0)));
     const opsets = [int(2, OPSET), encode(text(1, CONTRIB_DOMAIN), int(2, 1))].map((opset) =>
       nested(8, opset),
     );
-    return InferenceSession.create(Buffer.concat(encode(int(1, IR_VERSION), ...opsets, graph)), {
-      intraOpNumThreads: threads,
-      interOpNumThreads: 1,
-      logSeverityLevel: 3,
-      // Spinning threads would take the cores from the other workers and from decoding.
-      extra: { session: { intra_op: { allow_spinning: '0' } } },
-    });
+    const session = await InferenceSession.create(
+      Buffer.concat(encode(int(1, IR_VERSION), ...opsets, graph)),
+      {
+        externalData: this.#weights.byteLength
+          ? [{ path: WEIGHTS_FILE, data: new Uint8Array(this.#weights) }]
+          : [],
+        intraOpNumThreads: threads,
+        interOpNumThreads: 1,
+        logSeverityLevel: 3,
+        // Spinning threads would take the cores from the other workers and from decoding.
+        extra: { session: { intra_op: { allow_spinning: '0' } } },
+      },
+    );
+    this.#weights.resize(0);
+    return session;
+  }
+
+  #store(bytes: Uint8Array) {
+    const offset = this.#weights.byteLength;
+    this.#weights.resize(offset + bytes.length);
+    new Uint8Array(this.#weights).set(bytes, offset);
+    const entries = Object.entries({ location: WEIGHTS_FILE, offset, length: bytes.length });
+    return encode(
+      ...entries.map(([key, value]) => nested(13, encode(text(1, key), text(2, `${value}`)))),
+      int(14, 1),
+    );
   }
 
   #node(type: string, inputs: string[], output: string, attributes: Attributes) {

@@ -24,7 +24,10 @@ export async function loadTextTower(modelFolder: string, threads: number) {
   const tokenizer = new Tokenizer(JSON.parse(readFileSync(join(modelFolder, TOKENIZER.saveAs), 'utf8')), {});
 
   const graph = new TransformerGraph(weights, 'int8');
-  const x = graph.op('Add', [graph.input('tokens'), graph.constant(weights(POSITIONS), [LENGTH, WIDTH])]);
+  const x = graph.op('Add', [
+    graph.input('tokens'),
+    graph.constant(weights.read(POSITIONS), [LENGTH, WIDTH]),
+  ]);
   const last = graph.op('Gather', [graph.encoder(x), graph.integers(LENGTH - 1)], { axis: 1n });
   graph.output('embedding', graph.unit(graph.linear(graph.norm(last, 'final_layer_norm'), 'head')));
   const session = await graph.start(threads);
@@ -33,7 +36,8 @@ export async function loadTextTower(modelFolder: string, threads: number) {
     const { ids } = tokenizer.encode(sentence.toLowerCase());
     if (ids.length > LENGTH) throw new Error(`"${sentence}" is longer than ${LENGTH} tokens.`);
     const tokens = new Float32Array(LENGTH * WIDTH);
-    for (let i = 0; i < LENGTH; i++) tokens.set(weights(TOKENS, (ids[i] ?? PAD) * WIDTH, WIDTH), i * WIDTH);
+    for (let i = 0; i < LENGTH; i++)
+      tokens.set(weights.read(TOKENS, (ids[i] ?? PAD) * WIDTH, WIDTH), i * WIDTH);
     const { embedding } = await session.run({ tokens: new Tensor(tokens, [1, LENGTH, WIDTH]) });
     return embedding!.data as Float32Array;
   };

@@ -1,24 +1,28 @@
 import { OnnxGraph } from './onnx-graph.ts';
-import { HEADS, LAYERS, layerName, type Weights } from './weights.ts';
+import { HEADS, HIDDEN, LAYERS, layerName, type Weights, WIDTH } from './weights.ts';
 
 /** Half of int8's range: without VNNI, x86 sums pairs of products in 16 bits, which the full range overflows. */
 const WEIGHT_RANGE = 63;
 
-/** Turns rows of outputs into int8 columns, each with its own scale. */
-function quantize(weight: Float32Array, outputs: number) {
-  const inputs = weight.length / outputs;
-  const values = new Int8Array(weight.length);
+const ROWS_AT_ONCE = 16;
+
+/** Turns rows of outputs into int8 columns, each with its own scale. Reading a little at a time leaves little garbage. */
+function quantize(weights: Weights, name: string, outputs: number, scratch: Int8Array) {
+  const inputs = weights.sizeOf(name) / outputs;
+  const values = scratch.subarray(0, inputs * outputs);
   const scales = new Float32Array(outputs);
+  const rows = new Float32Array(ROWS_AT_ONCE * inputs);
   for (let output = 0; output < outputs; output++) {
-    const start = output * inputs;
+    const start = (output % ROWS_AT_ONCE) * inputs;
+    if (start === 0) weights.readInto(rows, name, output * inputs);
     let peak = Number.EPSILON;
-    for (let i = 0; i < inputs; i++) peak = Math.max(peak, Math.abs(weight[start + i]!));
+    for (let i = 0; i < inputs; i++) peak = Math.max(peak, Math.abs(rows[start + i]!));
     scales[output] = peak / WEIGHT_RANGE;
     const factor = WEIGHT_RANGE / peak;
     for (let i = 0; i < inputs; i++)
-      values[i * outputs + output] = Math.floor(weight[start + i]! * factor + 0.5);
+      values[i * outputs + output] = Math.floor(rows[start + i]! * factor + 0.5);
   }
-  return { values, scales };
+  return { values, scales, inputs };
 }
 
 export type Precision = 'int8' | 'fp32';
@@ -27,6 +31,7 @@ export type Precision = 'int8' | 'fp32';
 export class TransformerGraph extends OnnxGraph {
   #weights: Weights;
   #precision: Precision;
+  #scratch = new Int8Array(WIDTH * HIDDEN);
 
   constructor(weights: Weights, precision: Precision = 'fp32') {
     super();
@@ -40,10 +45,10 @@ export class TransformerGraph extends OnnxGraph {
   }
 
   linear(x: string, name: string) {
-    const [weight, bias] = [this.#weights(`${name}.weight`), this.#weights(`${name}.bias`)];
-    if (this.#precision === 'fp32') return this.affine(x, weight, bias);
-    const { values, scales } = quantize(weight, bias.length);
-    const matrix = this.constant(values, [weight.length / bias.length, bias.length]);
+    const bias = this.#weights.read(`${name}.bias`);
+    if (this.#precision === 'fp32') return this.affine(x, this.#weights.read(`${name}.weight`), bias);
+    const { values, scales, inputs } = quantize(this.#weights, `${name}.weight`, bias.length, this.#scratch);
+    const matrix = this.constant(values, [inputs, bias.length]);
     // The runtime gives all tokens one scale, and a few huge tokens would flatten the rest: level them first.
     const peaks = this.op('ReduceMax', [this.op('Abs', [x]), this.integers(-1)]);
     const product = this.op('DynamicQuantizeMatMul', [
@@ -55,7 +60,9 @@ export class TransformerGraph extends OnnxGraph {
   }
 
   norm(x: string, name: string) {
-    const [scale, bias] = ['weight', 'bias'].map((part) => this.constant(this.#weights(`${name}.${part}`)));
+    const [scale, bias] = ['weight', 'bias'].map((part) =>
+      this.constant(this.#weights.read(`${name}.${part}`)),
+    );
     return this.op('LayerNormalization', [x, scale!, bias!], { epsilon: 1e-6 });
   }
 

@@ -35,18 +35,18 @@ const SIZES = {
 
 function encoderGraph(weights: Weights, precision: Precision) {
   const graph = new TransformerGraph(weights, precision);
-  const kernel = graph.constant(weights('embeddings.patch_embedding.weight'), [
+  const kernel = graph.constant(weights.read('embeddings.patch_embedding.weight'), [
     WIDTH,
     3,
     PATCH_SIZE,
     PATCH_SIZE,
   ]);
-  const bias = graph.constant(weights('embeddings.patch_embedding.bias'));
+  const bias = graph.constant(weights.read('embeddings.patch_embedding.bias'));
   const stride = BigInt(PATCH_SIZE);
   const map = graph.op('Conv', [graph.input('pixels'), kernel, bias], { strides: [stride, stride] });
   const flat = graph.op('Reshape', [map, graph.integers(1, WIDTH, PATCHES)]);
   const patches = graph.op('Transpose', [flat], { perm: [0n, 2n, 1n] });
-  const x = graph.op('Add', [patches, graph.constant(weights(POSITIONS), [PATCHES, WIDTH])]);
+  const x = graph.op('Add', [patches, graph.constant(weights.read(POSITIONS), [PATCHES, WIDTH])]);
   graph.output('tokens', graph.norm(graph.encoder(x), 'post_layernorm'));
   return graph;
 }
@@ -55,14 +55,18 @@ function encoderGraph(weights: Weights, precision: Precision) {
 function poolingGraph(weights: Weights) {
   const graph = new TransformerGraph(weights);
   const project = (x: string, part: number, perm: bigint[]) => {
-    const weight = weights('head.attention.in_proj_weight', part * WIDTH * WIDTH, WIDTH * WIDTH);
-    const projected = graph.affine(x, weight, weights('head.attention.in_proj_bias', part * WIDTH, WIDTH));
+    const weight = weights.read('head.attention.in_proj_weight', part * WIDTH * WIDTH, WIDTH * WIDTH);
+    const projected = graph.affine(
+      x,
+      weight,
+      weights.read('head.attention.in_proj_bias', part * WIDTH, WIDTH),
+    );
     return graph.op('Transpose', [graph.op('Reshape', [projected, graph.integers(-1, HEADS, HEAD_WIDTH)])], {
       perm,
     });
   };
   const tokens = graph.input('tokens');
-  const query = project(graph.constant(weights('head.probe'), [1, WIDTH]), 0, [1n, 0n, 2n]);
+  const query = project(graph.constant(weights.read('head.probe'), [1, WIDTH]), 0, [1n, 0n, 2n]);
   const logits = graph.op('FusedMatMul', [query, project(tokens, 1, [1n, 2n, 0n])], {
     alpha: HEAD_WIDTH ** -0.5,
   });

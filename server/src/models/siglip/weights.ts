@@ -3,7 +3,7 @@ import { closeSync, openSync, readSync } from 'node:fs';
 export const WIDTH = 768;
 export const HEADS = 12;
 export const LAYERS = 12;
-const HIDDEN = 3072;
+export const HIDDEN = 3072;
 
 type Sizes = Record<string, number>;
 
@@ -35,19 +35,19 @@ export function encoderSizes(): Sizes {
   return sizes;
 }
 
-/** Reads a tensor, or `length` of its floats from `start`. */
-export type Weights = (name: string, start?: number, length?: number) => Float32Array;
+export type Weights = ReturnType<typeof openWeights>;
 
 /** A tower's file has no header: safetensors stores float32 tensors back to back, sorted by name. */
-export function openWeights(path: string, sizes: Sizes): Weights {
+export function openWeights(path: string, sizes: Sizes) {
   const offsets = new Map<string, number>();
   let end = 0;
   for (const name of Object.keys(sizes).sort()) {
     offsets.set(name, end);
     end += sizes[name]!;
   }
-  return (name, start = 0, length = sizes[name]! - start) => {
-    const values = new Float32Array(length);
+  const sizeOf = (name: string) => sizes[name]!;
+
+  function readInto(values: Float32Array, name: string, start: number) {
     const file = openSync(path, 'r');
     try {
       const read = readSync(file, values, 0, values.byteLength, 4 * (offsets.get(name)! + start));
@@ -57,5 +57,10 @@ export function openWeights(path: string, sizes: Sizes): Weights {
     } finally {
       closeSync(file);
     }
-  };
+  }
+
+  /** A whole tensor, or `length` of its floats from `start`. */
+  const read = (name: string, start = 0, length = sizeOf(name)) =>
+    readInto(new Float32Array(length), name, start);
+  return { read, readInto, sizeOf };
 }

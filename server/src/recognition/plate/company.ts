@@ -15,12 +15,17 @@ const TOPPINGS = categories(
   'sweet',
 );
 /** One meal seldom holds two of these, while two parts of one often look like two. */
-const ONE_OF_A_KIND = categories('soup', 'sandwich', 'pizza', 'pasta', 'dessert');
+const ONE_OF_A_KIND = categories('soup', 'pasta', 'dessert');
+const isHandheld = ({ category, pieceGrams = 0 }: CatalogueFood) =>
+  category === 'pizza' || category === 'sandwich' || (category === 'dish' && pieceGrams >= 150);
 
 export const isDrink = (food: CatalogueFood) => food.gramsPerMl !== undefined;
 
 const familiesOf = (foodRefs: string[]) => new Set(foodRefs.map((foodRef) => catalogueFood(foodRef)?.family));
-export const usualSidesOf = (food: CatalogueFood) => familiesOf(food.sides);
+export const usualSidesOf = ({ sides, category }: CatalogueFood) =>
+  familiesOf(category === 'soup' ? [...sides, 'bread', 'bread-roll'] : sides);
+
+const isMainCourse = ({ role, category }: CatalogueFood) => role === 'main' && COMPOSED.has(category);
 
 const partsOf = (food: CatalogueFood) =>
   familiesOf(COMPOSED.has(food.category) ? (food.parts ?? []).map(({ foodRef }) => foodRef) : []);
@@ -32,7 +37,7 @@ export function reluctanceBeside(found: CatalogueFood) {
     if (other.family === found.family) return Infinity;
     if (sides.has(other.family)) return 0.4;
     if (parts.has(other.family)) return Infinity;
-    if (isDrink(found)) return 4;
+    if (isDrink(found) || (isHandheld(found) && isHandheld(other))) return 4;
     if (other.category === found.category && ONE_OF_A_KIND.has(found.category)) return 4;
     return COMPOSED.has(found.category) && TOPPINGS.has(other.category) ? 2 : 1;
   };
@@ -40,3 +45,14 @@ export function reluctanceBeside(found: CatalogueFood) {
 
 /** Garnishes, dips and glasses at the edge of a photo are often not part of the meal. */
 export const reluctanceFor = (food: CatalogueFood) => (food.role === 'condiment' || isDrink(food) ? 3 : 1);
+
+/** Log odds of a food being on one plate with the others: a usual side is likelier, a second main course less so. */
+export function oddsBeside(others: CatalogueFood[]) {
+  const sides = new Set(others.flatMap((other) => [...usualSidesOf(other)]));
+  const hasMainCourse = others.some(isMainCourse);
+  return (food: CatalogueFood) => {
+    if (others.some(({ family }) => family === food.family)) return -Infinity;
+    if (sides.has(food.family)) return 1.5;
+    return hasMainCourse && isMainCourse(food) ? -1.5 : 0;
+  };
+}

@@ -1,6 +1,6 @@
 import { reluctanceBeside, reluctanceFor } from './company.ts';
 import type { FoodIndex } from './food-index.ts';
-import { argMax, maxOf, softmax } from './odds.ts';
+import { argMax, maxOf, softmax, sum } from './odds.ts';
 import { addVectors, dot, type Vector } from './vectors.ts';
 
 export interface ScoredWindow {
@@ -16,7 +16,11 @@ export interface Claim {
 
 const MAX_FOODS = 6;
 /** A further food must raise the mean logit of the windows by this much. */
-const EVIDENCE_NEEDED = 0.5;
+const EVIDENCE_NEEDED = 0.3;
+/** Some food always fits one window better by luck, which matters when there are few windows. */
+const CHANCE_GAIN = 4;
+/** The main food is a part of its own only if the windows lose this much without it. */
+const EVIDENCE_TO_KEEP = 0.3;
 /** How much a window listens to the whole photo. */
 export const CONTEXT = 0.5;
 /** Above this cosine, two names are two words for one thing. */
@@ -31,28 +35,56 @@ function gainsOver(windows: ScoredWindow[], chosen: number[]) {
   return gains;
 }
 
+/** What the windows lose without one of the chosen foods. */
+function lossWithout(windows: ScoredWindow[], chosen: number[], place: number) {
+  const others = chosen.filter((other) => other !== place);
+  const loss = ({ logits }: ScoredWindow) =>
+    Math.max(0, logits[place]! - maxOf(others.map((other) => logits[other]!)));
+  return sum(windows.map((window) => window.share * loss(window)));
+}
+
+/** Adds whichever food best explains the windows that are still explained badly, while one is worth it. */
+function grow(index: FoodIndex, windows: ScoredWindow[], main: number) {
+  const chosen = [main];
+  const evidence = EVIDENCE_NEEDED + CHANCE_GAIN / windows.length;
+  const needed = Float32Array.from(index.foods, (food) => evidence * reluctanceFor(food));
+  const isNew = (place: number) =>
+    chosen.every((other) => dot(index.vectors[other]!, index.vectors[place]!) < SAME_THING);
+  while (chosen.length < MAX_FOODS) {
+    const reluctance = reluctanceBeside(index.foods[chosen.at(-1)!]!);
+    index.foods.forEach((food, place) => (needed[place]! *= reluctance(food)));
+    const surplus = gainsOver(windows, chosen).map((gain, place) =>
+      gain > needed[place]! && isNew(place) ? gain - needed[place]! : 0,
+    );
+    if (maxOf(surplus) === 0) break;
+    chosen.push(argMax(surplus));
+  }
+  return chosen;
+}
+
+const claimsOn = (windows: ScoredWindow[], chosen: number[]): Claim[] => {
+  const chances = windows.map(({ logits }) => softmax(Float32Array.from(chosen, (place) => logits[place]!)));
+  return chosen.map((place, rank) => ({ place, windows: chances.map((row) => row[rank]!) }));
+};
+
 /**
- * Starts from the best name for the whole photo, then adds whichever food best explains the windows that are
- * still explained badly. A near-duplicate explains nothing new, so it is never added.
+ * Starts from the best name for the whole photo and adds foods for the parts that it does not explain.
+ * Two names for one thing cannot both be needed, so one of them takes over the other's windows.
  */
 export function dividePlate(index: FoodIndex, whole: Vector, seen: ScoredWindow[]): Claim[] {
   const windows = seen.map(({ share, logits }) => ({
     share,
     logits: addVectors([logits, index.priors, whole], [1, 1, CONTEXT]),
   }));
-  const chosen = [argMax(addVectors([whole, index.priors]))];
-  const needed = Float32Array.from(index.foods, (food) => EVIDENCE_NEEDED * reluctanceFor(food));
-  while (chosen.length < MAX_FOODS) {
-    const last = chosen.at(-1)!;
-    const reluctance = reluctanceBeside(index.foods[last]!);
-    index.foods.forEach((food, place) => (needed[place]! *= reluctance(food)));
-    const surplus = gainsOver(windows, chosen).map((gain, place) => gain - needed[place]!);
-    const isNew = (place: number) =>
-      chosen.every((other) => dot(index.vectors[other]!, index.vectors[place]!) < SAME_THING);
-    const next = argMax(surplus.map((value, place) => (value > 0 && isNew(place) ? value : 0)));
-    if (!(surplus[next]! > 0 && isNew(next))) break;
-    chosen.push(next);
-  }
-  const claims = windows.map(({ logits }) => softmax(Float32Array.from(chosen, (place) => logits[place]!)));
-  return chosen.map((place, rank) => ({ place, windows: claims.map((claim) => claim[rank]!) }));
+  const main = argMax(addVectors([whole, index.priors]));
+  const chosen = grow(index, windows, main);
+  const claims = claimsOn(windows, chosen);
+  if (chosen.length === 1 || lossWithout(windows, chosen, main) >= EVIDENCE_TO_KEEP) return claims;
+
+  // Up close the main food goes by another name, which is the one that inherits most of its windows.
+  const heirs = claimsOn(windows, chosen.slice(1));
+  const inherited = ({ windows: own }: Claim) =>
+    sum(own.map((claim, i) => claim * claims[0]!.windows[i]! * windows[i]!.share));
+  const heir = heirs[argMax(heirs.map(inherited))]!;
+  return [{ ...heir, place: main }, ...heirs.filter((claim) => claim !== heir)];
 }

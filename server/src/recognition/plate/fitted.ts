@@ -9,6 +9,8 @@ export interface Fitted {
   weighed: WeighedPlates;
   /** Between these two values of `settingLikeness`, the weighed plates take over. */
   familiar: [number, number];
+  /** The general reader's correction of portions. */
+  size: number[];
   calibration: { any: number[]; weighed: number[] };
 }
 

@@ -27,7 +27,7 @@ export const COMMON_FOODS = refs(`
   iced-latte green-tea herbal-tea tea-with-milk iced-tea bubble-tea hot-chocolate milkshake protein-shake
   berry-smoothie green-smoothie juice apple-juice lemonade energy-drink wine sparkling-wine whiskey cocktail
   full-breakfast bacon-and-eggs fish-and-chips roast-dinner shepherds-pie meat-pie chili-con-carne
-  chicken-and-rice casserole risotto chicken-parmesan paella burrito-bowl quesadilla enchiladas fajitas
+  casserole risotto chicken-parmesan paella burrito-bowl quesadilla enchiladas fajitas
   nachos empanadas brown-rice basmati-rice rice-and-beans quinoa couscous spaghetti oatmeal-with-fruit
   overnight-oats breakfast-cereal corn-flakes granola muesli congee acai-bowl crepes french-toast
   white-bread multigrain-bread sourdough-bread rye-bread buttered-toast baguette garlic-bread bagel

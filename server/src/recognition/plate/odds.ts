@@ -25,9 +25,12 @@ export function softmax(logits: Vector) {
   return logits.map((logit) => Math.exp(logit - total));
 }
 
-/** A fitted logistic regression; the first weight is the intercept. */
+/** A fitted regression; the first weight is the intercept. */
+export const linear = (signs: readonly number[], weights: readonly number[]) =>
+  signs.reduce((total, sign, i) => total + sign * weights[i + 1]!, weights[0]!);
+
 export const chanceFrom = (signs: readonly number[], weights: readonly number[]) =>
-  sigmoid(signs.reduce((total, sign, i) => total + sign * weights[i + 1]!, weights[0]!));
+  sigmoid(linear(signs, weights));
 
 export function sum(values: Iterable<number>) {
   let total = 0;

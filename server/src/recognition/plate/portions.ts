@@ -16,17 +16,22 @@ export interface Extent {
   pizzaSlices: Vector;
 }
 
+export interface Guess {
+  food: CatalogueFood;
+  chance: number;
+}
+
 const FULL_PLATE_GRAMS = 500;
 /** Even a light side takes about a third of a plate. */
 const SMALLEST_USUAL_SHARE = 0.3;
 /** Below 1, since a food that takes more of the plate than usual is often on a smaller plate. */
 const SHARE_POWER = 0.6;
-/** A served plate shows a rim. */
-const USUAL_FILL = 0.75;
+/** A served plate shows a rim: 21 cm of food on 27 cm of plate. */
+const USUAL_FILL = 0.6;
 /** Above 1, since a wider heap is also higher. */
 const FILL_POWER = 1.2;
 /** A close-up hides the rim without holding more food. */
-const FILL_RANGE = [0.15, 1.15] as const;
+const FILL_RANGE = [0.15, 1.1] as const;
 /** In natural logs: how far a count may lead away from what the area suggests. */
 const COUNT_DOUBT = 0.9;
 
@@ -39,48 +44,45 @@ export function createCounter() {
   };
 }
 
+const fullness = (fill: number) => clamp(fill / USUAL_FILL, ...FILL_RANGE) ** FILL_POWER;
+
 function gramsByArea({ servingGrams }: CatalogueFood, { share, fill }: Extent) {
   const usualShare = clamp(servingGrams / FULL_PLATE_GRAMS, SMALLEST_USUAL_SHARE, 1);
-  return (
-    servingGrams * (share / usualShare) ** SHARE_POWER * clamp(fill / USUAL_FILL, ...FILL_RANGE) ** FILL_POWER
-  );
+  return servingGrams * (share / usualShare) ** SHARE_POWER * fullness(fill);
 }
 
 function gramsByCount(food: CatalogueFood, pieceGrams: number, extent: Extent) {
-  const byArea = Math.log(gramsByArea(food, extent));
+  const byArea = Math.log(gramsByArea(food, { ...extent, fill: Math.min(extent.fill, USUAL_FILL) }));
   const options = [...COUNTS.map((count) => Math.log(count * pieceGrams)), byArea];
   const logits = food.category === 'pizza' ? extent.pizzaSlices : extent.pieces;
   const chances = softmax(logits.map((logit, i) => logit - ((options[i]! - byArea) / COUNT_DOUBT) ** 2 / 2));
   const byCount = sum(options.map((option, i) => chances[i]! * option));
   // Slices are cut to any size, while whole pieces vary little.
-  const areaWeight = food.portions.some(({ label }) => label === 'slice') ? 0.5 : 0;
+  const areaWeight = food.portions.some(({ label, grams }) => label === 'slice' && grams === pieceGrams)
+    ? 0.5
+    : 0;
   return Math.exp(areaWeight * byArea + (1 - areaWeight) * byCount);
 }
 
+/** The surface of a liquid says nothing of its depth. */
+export const isLiquid = (food: CatalogueFood) => isDrink(food) || food.category === 'soup';
+
 /** The usual serving, scaled by how much of the food the photo shows. */
 export function gramsOf(food: CatalogueFood, extent: Extent) {
-  // The surface of a liquid says nothing of its depth.
-  if (isDrink(food) || food.category === 'soup') return food.servingGrams;
+  if (isLiquid(food)) return food.servingGrams;
   return food.pieceGrams ? gramsByCount(food, food.pieceGrams, extent) : gramsByArea(food, extent);
 }
 
 /** Keeps a guess such as water from pulling every estimate to nothing. */
 const energyDensity = ({ per100g }: CatalogueFood) => Math.max(per100g.kcal ?? 0, 30);
 
-/**
- * When the name is in doubt, so is the portion. This leans toward what the other likely foods would weigh and,
- * as much again, toward the energy they would bring.
- */
-export function hedgedGrams(
-  food: CatalogueFood,
-  guesses: { food: CatalogueFood; chance: number }[],
-  extent: Extent,
-) {
+/** When the name is in doubt, so is the energy: these grams bring the mean of what the likely foods would. */
+export function hedgedGrams(food: CatalogueFood, guesses: Guess[], extent: Extent) {
   if (isDrink(food)) return gramsOf(food, extent);
   const logs = guesses.map(
     (guess) =>
       guess.chance *
-      Math.log(gramsOf(guess.food, extent) * Math.sqrt(energyDensity(guess.food) / energyDensity(food))),
+      Math.log(gramsOf(guess.food, extent) * (energyDensity(guess.food) / energyDensity(food))),
   );
   return Math.exp(sum(logs) / sum(guesses.map(({ chance }) => chance)));
 }

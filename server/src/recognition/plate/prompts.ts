@@ -44,9 +44,26 @@ export const PIZZA_COUNT_PROMPTS = [
   [photoOf('a whole pizza')],
 ];
 
+/** Sentences with a quality, then sentences without it. */
+export type Contrast = [string[], string[]];
+
 const SAUCY = ['curry', 'stir-fry', 'stew', 'a meat dish'];
-export const ON_RICE_PROMPTS = SAUCY.map((dish) => photoOf(`${dish} served over rice`));
-export const WITHOUT_RICE_PROMPTS = SAUCY.map(photoOf);
+export const RICE_CONTRAST: Contrast = [
+  SAUCY.map((dish) => photoOf(`${dish} served over rice`)),
+  SAUCY.map(photoOf),
+];
+
+export const SIZE_CONTRASTS: Contrast[] = [
+  [
+    list('a huge heaped portion of food, a very large meal, an overflowing plate of food'),
+    list('a tiny portion of food, a very small meal, a nearly empty plate of food'),
+  ],
+  [
+    ['greasy deep-fried high-calorie food', 'a rich, heavy meal'].map(photoOf),
+    ['steamed low-calorie food', 'a light, healthy meal'].map(photoOf),
+  ],
+  [list('a combo meal with several different dishes'), list('a meal of one single dish')],
+];
 
 /** Food, bare dishware and anything else: the first guess that the surface probe is fitted to. */
 export const SURFACE_PROMPTS = [

@@ -1,15 +1,15 @@
 import { catalogueFood } from '@tracker/core/foods/catalogue';
 import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
 import type { VisionTower } from '../../models/siglip/vision-tower.ts';
-import { usualSidesOf } from './company.ts';
+import { oddsBeside, usualSidesOf } from './company.ts';
 import { type Claim, CONTEXT, dividePlate } from './divide-plate.ts';
 import { type Finding, MAX_ALTERNATIVES, scaled } from './finding.ts';
 import type { FoodIndex } from './food-index.ts';
 import { chanceFrom, LOGIT_SCALE, logOdds, sigmoid, softmax, sum } from './odds.ts';
-import { createCounter, type Extent, gramsOf, hedgedGrams } from './portions.ts';
-import { ON_RICE_PROMPTS, WITHOUT_RICE_PROMPTS } from './prompts.ts';
+import { createCounter, type Extent, gramsOf, type Guess, hedgedGrams } from './portions.ts';
+import { RICE_CONTRAST } from './prompts.ts';
 import { embedRegions, type Scene } from './scene.ts';
-import { meanEmbedding } from './text-bank.ts';
+import { contrastOf } from './text-bank.ts';
 import { addVectors, dot, type Vector } from './vectors.ts';
 
 const GUESSES = 20;
@@ -18,8 +18,9 @@ const FOOD_ALONE = 0.3;
 const SMALLEST_SHARE = 0.08;
 /** 95% of the weighed plates that hold no rice score below this. */
 const RICE_FROM = -2;
+const RICE_SHARE = 0.35;
 
-function likeliest(index: FoodIndex, logits: Vector) {
+function likeliest(index: FoodIndex, logits: Vector): Guess[] {
   const chances = softmax(addVectors([logits, index.priors]));
   const floor = chances.toSorted().at(-GUESSES)!;
   return index.foods
@@ -34,10 +35,26 @@ function varied(foods: CatalogueFood[]) {
   return foods.filter((food, i) => rankInFamily(food, i) < PER_FAMILY).slice(0, MAX_ALTERNATIVES);
 }
 
+function findingFrom(guesses: Guess[], extent: Extent, calibration: number[]): Finding {
+  const [food, ...others] = guesses.map((guess) => guess.food) as [CatalogueFood, ...CatalogueFood[]];
+  const signs = [
+    logOdds(sum(guesses.map((guess) => (guess.food.family === food.family ? guess.chance : 0)))),
+  ];
+  const gramsAs = (other: CatalogueFood) => gramsOf(other, extent);
+  return {
+    food,
+    grams: hedgedGrams(food, guesses, extent),
+    confidence: chanceFrom(signs, calibration),
+    signs,
+    alternatives: varied(others).map((other) => ({ food: other, grams: gramsAs(other) })),
+    gramsAs,
+  };
+}
+
 /** Rice under a curry shows in the look of the whole dish even when no window sees it. */
 function createRiceCheck() {
   const rice = catalogueFood('rice')!;
-  const direction = addVectors([ON_RICE_PROMPTS, WITHOUT_RICE_PROMPTS].map(meanEmbedding), [1, -1]);
+  const direction = contrastOf(RICE_CONTRAST);
   const holdsRice = ({ food }: Finding) =>
     food.family === rice.family ||
     food.parts?.some(({ foodRef }) => catalogueFood(foodRef)?.family === rice.family);
@@ -93,25 +110,20 @@ export function createPlateReader(tower: VisionTower, index: FoodIndex) {
     );
     const embeddings = claims.length > 1 ? await embedRegions(tower, scene, regions) : [overall];
 
-    const findings = claims.map(({ place, share }, rank): Finding => {
-      const food = index.foods[place]!;
-      const own = index.logitsOf(embeddings[rank]!);
+    const foods = claims.map(({ place }) => index.foods[place]!);
+    const findings = claims.map(({ share }, rank) => {
+      const embedding = embeddings[rank]!;
       const context = rank === 0 ? CONTEXT : 0;
-      const guesses = likeliest(index, addVectors([own, whole], [1 - context, context]));
-      const extent = { share, fill: scene.fill, ...count(embeddings[rank]!) };
-      const chance = sum(guesses.map((guess) => (guess.food.family === food.family ? guess.chance : 0)));
-      const signs = [logOdds(chance)];
-      const isListed = (other: CatalogueFood) => claims.some((claim) => index.foods[claim.place] === other);
-      const others = varied(guesses.map((guess) => guess.food).filter((other) => !isListed(other)));
-      return {
-        food,
-        grams: hedgedGrams(food, guesses, extent),
-        confidence: chanceFrom(signs, calibration),
-        signs,
-        alternatives: others.map((other) => ({ food: other, grams: gramsOf(other, extent) })),
-        gramsAs: (other) => gramsOf(other, extent),
-      };
+      const company = Float32Array.from(index.foods, oddsBeside(foods.toSpliced(rank, 1)));
+      const logits = addVectors([index.logitsOf(embedding), whole, company], [1 - context, context, 1]);
+      const finding = findingFrom(
+        likeliest(index, logits),
+        { share, fill: scene.fill, ...count(embedding) },
+        calibration,
+      );
+      foods[rank] = finding.food;
+      return finding;
     });
-    return withHiddenRice(findings, scene, { share: 0.35, fill: scene.fill, ...count(overall) });
+    return withHiddenRice(findings, scene, { share: RICE_SHARE, fill: scene.fill, ...count(overall) });
   };
 }

@@ -8,14 +8,20 @@ import { keyOf, settingLikeness } from './plate-memory.ts';
 import { createPlateReader } from './read-any-plate.ts';
 import { findingsOf, weigh } from './read-weighed-plate.ts';
 import type { Scene } from './scene.ts';
+import { createSizeSigns, withSizeCorrection } from './size-correction.ts';
 
 /** Gives a photo to the general reader, to the one fitted on weighed plates, or in part to both. */
 export function createSceneReader(tower: VisionTower, index: FoodIndex, multiply: Multiply) {
   const readAny = createPlateReader(tower, index);
+  const sizeSigns = createSizeSigns();
 
-  return async (scene: Scene, { weighed, familiar: [from, to], calibration }: Fitted): Promise<Finding[]> => {
+  return async (
+    scene: Scene,
+    { weighed, familiar: [from, to], size, calibration }: Fitted,
+  ): Promise<Finding[]> => {
     const familiarity = clamp((settingLikeness(keyOf(scene), weighed.plates) - from) / (to - from), 0, 1);
-    const general = familiarity < 1 ? await readAny(scene, calibration.any) : [];
+    const seen = familiarity < 1 ? await readAny(scene, calibration.any) : [];
+    const general = withSizeCorrection(seen, sizeSigns(seen, scene.embedding), size);
     if (familiarity === 0) return general;
     const fitted = findingsOf(await weigh(scene, weighed, multiply), calibration.weighed);
     if (familiarity === 1) return fitted;

@@ -36,11 +36,13 @@ export interface Weighing {
 const SMALLEST_SHARE = 0.03;
 const MAX_ITEMS = 6;
 /** An ingredient is listed when its confidence and its share add up to this. */
-const WORTH_LISTING = 0.6;
+const WORTH_LISTING = 0.53;
 /** The rest of the energy estimate comes from the ingredients' table values. */
 const REGRESSION_WEIGHT = 0.6;
 /** How far grams may move from the estimated weight so that the items add up to the estimated energy. */
-const GRAMS_LEEWAY = 1.35;
+const GRAMS_LEEWAY = 1.8;
+/** Lighter foods move less: a missed energy estimate is seldom the fault of the cauliflower. */
+const RICH_KCAL = 100;
 const OIL = { foodRef: 'olive-oil', fromGrams: 1.5, confidence: 0.75 };
 
 /** A variant keeps its name only when it makes up most of its family. */
@@ -78,19 +80,14 @@ export const plausible = ({ ingredients }: Weighing) =>
 
 /** Shifts weight between rich and light foods, within the leeway, until they bring `kcal`. */
 function withEnergy<T extends Helping>(helpings: T[], kcal: number): T[] {
-  const richest = Math.max(1, ...helpings.map(({ food }) => food.per100g.kcal ?? 0));
   const shifted = (factor: number) =>
     helpings.map((helping) => ({
       ...helping,
-      grams: helping.grams * factor ** Math.sqrt((helping.food.per100g.kcal ?? 0) / richest),
+      grams: helping.grams * factor ** Math.min(1, (helping.food.per100g.kcal ?? 0) / RICH_KCAL),
     }));
   let factor = 1;
   for (let step = 0; step < 4; step++)
-    factor = clamp(
-      (factor * kcal) / Math.max(1, kcalOf(shifted(factor))),
-      GRAMS_LEEWAY ** -2,
-      GRAMS_LEEWAY ** 2,
-    );
+    factor = clamp((factor * kcal) / Math.max(1, kcalOf(shifted(factor))), 1 / GRAMS_LEEWAY, GRAMS_LEEWAY);
   return shifted(factor);
 }
 

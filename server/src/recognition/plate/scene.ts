@@ -35,11 +35,9 @@ export interface Scene extends Sight {
   backdropToken: Vector;
 }
 
-const SHARPNESS = 10;
-const OWN_PATCH = 0.4;
-/** Patches beside food know of it, so food has to win by a margin. */
-const FOOD_MARGIN = 1;
-const MIN_WINDOW_PATCHES = 0.8;
+const SHARPNESS = 8;
+const OWN_PATCH = 0.5;
+const MIN_WINDOW_PATCHES = 0.6;
 /** Keeps a region that holds no food from being empty. */
 const TRACE = 1e-4;
 
@@ -60,9 +58,7 @@ export function surfacesOf(tokens: Vector[], probe: SurfaceProbe) {
     const scores = Float32Array.from(tokens, (token) => dot(token, weights) + bias);
     return addVectors([scores, blur(scores)], [OWN_PATCH, 1 - OWN_PATCH]);
   });
-  return tokens.map((_, patch) =>
-    softmax(Float32Array.from(maps, (map, kind) => SHARPNESS * map[patch]! - (kind === 0 ? FOOD_MARGIN : 0))),
-  );
+  return tokens.map((_, patch) => softmax(Float32Array.from(maps, (map) => SHARPNESS * map[patch]!)));
 }
 
 /** Finds the food in a photo and embeds it window by window, with no second pass of the model. */

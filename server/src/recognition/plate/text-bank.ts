@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { meanVector, unpackDirection } from './vectors.ts';
+import type { Contrast } from './prompts.ts';
+import { addVectors, meanVector, unpackDirection } from './vectors.ts';
 
 export const TEXT_BANK_URL = new URL(import.meta.resolve('@tracker/server/data/text-embeddings.tsv'));
 
@@ -23,3 +24,6 @@ export function textEmbedding(sentence: string) {
 
 /** What the sentences have in common. It is not scaled to unit length. */
 export const meanEmbedding = (sentences: readonly string[]) => meanVector(sentences.map(textEmbedding));
+
+/** The direction from the second group of sentences to the first. */
+export const contrastOf = (groups: Contrast) => addVectors(groups.map(meanEmbedding), [1, -1]);

@@ -1,9 +1,20 @@
 export type Vector = Float32Array;
 
 export function dot(a: Vector, b: Vector) {
-  let sum = 0;
-  for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
-  return sum;
+  // Separate sums let the processor overlap the additions.
+  let first = 0,
+    second = 0,
+    third = 0,
+    fourth = 0;
+  let i = 0;
+  for (; i + 3 < a.length; i += 4) {
+    first += a[i]! * b[i]!;
+    second += a[i + 1]! * b[i + 1]!;
+    third += a[i + 2]! * b[i + 2]!;
+    fourth += a[i + 3]! * b[i + 3]!;
+  }
+  for (; i < a.length; i++) first += a[i]! * b[i]!;
+  return first + second + third + fourth;
 }
 
 export function unit(vector: Vector) {
