@@ -12,15 +12,14 @@ const isLegible = ({ text, glyphs }: TextLine) =>
 export function printedWordsOf(allLines: readonly TextLine[], hint = ''): PrintedWords {
   const lines = allLines.filter(isLegible).sort((a, b) => a.glyphs[0]!.y - b.glyphs[0]!.y);
   const tallest = Math.max(...lines.map(({ height }) => height));
-  const all = lines.flatMap(({ text, height }) =>
-    splitWords(text).map((word) => ({
+  const sequence = lines.flatMap(({ text, height }) =>
+    // Without its accent, French for tea is the English article.
+    withoutLinkingWords(splitWords(text.replace(/\bthe\b/gi, ''))).map((word) => ({
       word,
       prominence: Math.min(1, (1.5 * height) / tallest),
     })),
   );
-  // Judged over the whole package, since "The" on a line of its own is not French for tea.
-  const meaningful = new Set(withoutLinkingWords(all.map(({ word }) => word)));
-  const sequence = all.filter(({ word }) => meaningful.has(word));
+
   // A compound is often set as two words or on two lines.
   const compounds = sequence.slice(1).map(({ word, prominence }, i) => ({
     word: sequence[i]!.word + word,
