@@ -9,6 +9,8 @@ import {
   merge,
   Observable,
   type Subscription,
+  switchMap,
+  timer,
 } from 'rxjs';
 import { openFolder } from '../platform/folder';
 import { sqlite } from '../platform/sqlite';
