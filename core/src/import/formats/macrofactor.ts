@@ -29,12 +29,12 @@ const foodLog: Layout = {
     }),
 };
 
-/** The sheets Quick Export, Calories & Macros and Scale Weight. With semicolons, the same columns are Waistline's. */
+/** The sheets Quick Export, Calories & Macros and Scale Weight. In a CSV, plain daily totals are Waistline's. */
 const days: Layout = {
   format: 'macrofactor',
   fits: (table) =>
     hasEnergy(table)
-      ? isDailySummary(table) && hasAny(table, 'carbs g', 'expenditure') && table.separator !== ';'
+      ? isDailySummary(table) && (!table.separator || hasAny(table, 'expenditure'))
       : hasAny(table, 'weight kg', 'weight lb', 'weight lbs') && !hasAny(table, 'exercise', 'reps', 'sets'),
   read: (row) => [dayTotal(row.date, row.nutrients()), labelledWeight(row)],
 };
