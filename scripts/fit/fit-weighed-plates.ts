@@ -30,14 +30,12 @@ const PENALTY = { amounts: 0.02, presence: 0.1 };
 /** Keys are rounded as they will ship, since the regression's weights amplify any difference. */
 export function platesOf(labels: PlateLabel[], scenes: Scene[]): Plate[] {
   const shipped = (vector: Vector) => unpackDirection(packDirection(vector));
-  const keys = scenes
-    .map(keyOf)
-    .map((key) => ({
-      ...key,
-      photo: shipped(key.photo),
-      food: shipped(key.food),
-      backdrop: shipped(key.backdrop),
-    }));
+  const keys = scenes.map(keyOf).map((key) => ({
+    ...key,
+    photo: shipped(key.photo),
+    food: shipped(key.food),
+    backdrop: shipped(key.backdrop),
+  }));
   return keys.map((key, place) => ({
     label: labels[place]!,
     scene: scenes[place]!,

@@ -21,14 +21,19 @@ const isHandheld = ({ category, pieceGrams = 0 }: CatalogueFood) =>
 
 export const isDrink = (food: CatalogueFood) => food.gramsPerMl !== undefined;
 
-const familiesOf = (foodRefs: string[]) => new Set(foodRefs.map((foodRef) => catalogueFood(foodRef)?.family));
+export const familiesOf = (foodRefs: string[]) =>
+  new Set(foodRefs.map((foodRef) => catalogueFood(foodRef)?.family));
 export const usualSidesOf = ({ sides, category }: CatalogueFood) =>
   familiesOf(category === 'soup' ? [...sides, 'bread', 'bread-roll'] : sides);
 
-const isMainCourse = ({ role, category }: CatalogueFood) => role === 'main' && COMPOSED.has(category);
+export const isComposed = ({ category }: CatalogueFood) => COMPOSED.has(category);
+const isMainCourse = (food: CatalogueFood) => food.role === 'main' && isComposed(food);
 
 const partsOf = (food: CatalogueFood) =>
-  familiesOf(COMPOSED.has(food.category) ? (food.parts ?? []).map(({ foodRef }) => foodRef) : []);
+  familiesOf(isComposed(food) ? (food.parts ?? []).map(({ foodRef }) => foodRef) : []);
+
+export const isPartOf = ({ family }: CatalogueFood, dish: CatalogueFood) =>
+  partsOf(dish).has(family) && !usualSidesOf(dish).has(family);
 
 /** How much more evidence than usual another food needs to be listed beside `found`. */
 export function reluctanceBeside(found: CatalogueFood) {
@@ -39,7 +44,7 @@ export function reluctanceBeside(found: CatalogueFood) {
     if (parts.has(other.family)) return Infinity;
     if (isDrink(found) || (isHandheld(found) && isHandheld(other))) return 4;
     if (other.category === found.category && ONE_OF_A_KIND.has(found.category)) return 4;
-    return COMPOSED.has(found.category) && TOPPINGS.has(other.category) ? 2 : 1;
+    return isComposed(found) && TOPPINGS.has(other.category) ? 2 : 1;
   };
 }
 

@@ -1,4 +1,4 @@
-import { reluctanceBeside, reluctanceFor } from './company.ts';
+import { isComposed, isPartOf, reluctanceBeside, reluctanceFor } from './company.ts';
 import type { FoodIndex } from './food-index.ts';
 import { argMax, maxOf, softmax, sum } from './odds.ts';
 import { addVectors, dot, type Vector } from './vectors.ts';
@@ -44,9 +44,9 @@ function lossWithout(windows: ScoredWindow[], chosen: number[], place: number) {
 }
 
 /** Adds whichever food best explains the windows that are still explained badly, while one is worth it. */
-function grow(index: FoodIndex, windows: ScoredWindow[], main: number) {
+function grow(index: FoodIndex, windows: ScoredWindow[], main: number, caution: number) {
   const chosen = [main];
-  const evidence = EVIDENCE_NEEDED + CHANCE_GAIN / windows.length;
+  const evidence = caution * (EVIDENCE_NEEDED + CHANCE_GAIN / windows.length);
   const needed = Float32Array.from(index.foods, (food) => evidence * reluctanceFor(food));
   const isNew = (place: number) =>
     chosen.every((other) => dot(index.vectors[other]!, index.vectors[place]!) < SAME_THING);
@@ -67,6 +67,19 @@ const claimsOn = (windows: ScoredWindow[], chosen: number[]): Claim[] => {
   return chosen.map((place, rank) => ({ place, windows: chances.map((row) => row[rank]!) }));
 };
 
+/** Rice beside fried rice is more of the fried rice. */
+function withPartsMerged(index: FoodIndex, claims: Claim[]): Claim[] {
+  const foodOf = ({ place }: Claim) => index.foods[place]!;
+  for (const part of claims) {
+    const dish = claims.find((claim) => claim !== part && isPartOf(foodOf(part), foodOf(claim)));
+    if (!dish) continue;
+    const merged = { place: dish.place, windows: dish.windows.map((claim, i) => claim + part.windows[i]!) };
+    const joined = claims.map((claim) => (claim === part || claim === dish ? merged : claim));
+    return withPartsMerged(index, [...new Set(joined)]);
+  }
+  return claims;
+}
+
 /**
  * Starts from the best name for the whole photo and adds foods for the parts that it does not explain.
  * Two names for one thing cannot both be needed, so one of them takes over the other's windows.
@@ -76,15 +89,19 @@ export function dividePlate(index: FoodIndex, whole: Vector, seen: ScoredWindow[
     share,
     logits: addVectors([logits, index.priors, whole], [1, 1, CONTEXT]),
   }));
-  const main = argMax(addVectors([whole, index.priors]));
-  const chosen = grow(index, windows, main);
+  const chances = softmax(addVectors([whole, index.priors]));
+  const main = argMax(chances);
+  // The surer the name of a composed dish, the likelier that anything else in view is one of its toppings.
+  const caution = isComposed(index.foods[main]!) ? 1 + chances[main]! : 1;
+  const chosen = grow(index, windows, main, caution);
   const claims = claimsOn(windows, chosen);
-  if (chosen.length === 1 || lossWithout(windows, chosen, main) >= EVIDENCE_TO_KEEP) return claims;
+  if (chosen.length === 1 || lossWithout(windows, chosen, main) >= EVIDENCE_TO_KEEP)
+    return withPartsMerged(index, claims);
 
   // Up close the main food goes by another name, which is the one that inherits most of its windows.
   const heirs = claimsOn(windows, chosen.slice(1));
   const inherited = ({ windows: own }: Claim) =>
     sum(own.map((claim, i) => claim * claims[0]!.windows[i]! * windows[i]!.share));
   const heir = heirs[argMax(heirs.map(inherited))]!;
-  return [{ ...heir, place: main }, ...heirs.filter((claim) => claim !== heir)];
+  return withPartsMerged(index, [{ ...heir, place: main }, ...heirs.filter((claim) => claim !== heir)]);
 }

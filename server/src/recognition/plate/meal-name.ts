@@ -7,8 +7,6 @@ import { dot, type Vector } from './vectors.ts';
 
 /** More would not fit one line of the diary. */
 const MAX_WORDS = 6;
-/** Logits by which another name must beat the catalogue's. */
-const OWN_NAME_LEAD = 0.5;
 /** These start with the name of a place or a person. */
 const PROPER =
   /^(French|Greek|Caesar|Thai|Korean|Japanese|Chinese|Mexican|Spanish|Swiss|Swedish|Belgian|Brussels|Italian|Irish|Turkish|Russian|Yorkshire|Hawaiian|Cuban|Peking|[A-Z]{2})/;
@@ -18,9 +16,7 @@ function bestName(food: CatalogueFood, embedding: Vector) {
     isEmbedded(prompt) ? LOGIT_SCALE * dot(textEmbedding(prompt), embedding) : 0;
   const names = [food.name, ...fullerNames(food)];
   if (names.length === 1 || !food.visible) return food.name;
-  const logits = names.map((name, i) =>
-    i ? logitOf(namePrompt(name)) : logitOf(foodPrompt(food)) + OWN_NAME_LEAD,
-  );
+  const logits = names.map((name, i) => logitOf(i ? namePrompt(name) : foodPrompt(food)));
   return names[argMax(logits)]!.replace(/^./, (letter) => letter.toUpperCase());
 }
 

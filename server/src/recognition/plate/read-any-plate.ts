@@ -1,7 +1,7 @@
 import { catalogueFood } from '@tracker/core/foods/catalogue';
 import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
 import type { VisionTower } from '../../models/siglip/vision-tower.ts';
-import { oddsBeside, usualSidesOf } from './company.ts';
+import { isComposed, oddsBeside, usualSidesOf } from './company.ts';
 import { type Claim, CONTEXT, dividePlate } from './divide-plate.ts';
 import { type Finding, MAX_ALTERNATIVES, scaled } from './finding.ts';
 import type { FoodIndex } from './food-index.ts';
@@ -113,7 +113,8 @@ export function createPlateReader(tower: VisionTower, index: FoodIndex) {
     const foods = claims.map(({ place }) => index.foods[place]!);
     const findings = claims.map(({ share }, rank) => {
       const embedding = embeddings[rank]!;
-      const context = rank === 0 ? CONTEXT : 0;
+      // Up close, a composed dish looks like its ingredients, so the whole photo names it.
+      const context = rank > 0 ? 0 : isComposed(foods[0]!) ? 1 : CONTEXT;
       const company = Float32Array.from(index.foods, oddsBeside(foods.toSpliced(rank, 1)));
       const logits = addVectors([index.logitsOf(embedding), whole, company], [1 - context, context, 1]);
       const finding = findingFrom(

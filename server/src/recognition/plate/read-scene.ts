@@ -1,36 +1,57 @@
 import type { Multiply } from '../../models/siglip/multiplier.ts';
 import type { VisionTower } from '../../models/siglip/vision-tower.ts';
+import { familiesOf } from './company.ts';
 import { type Finding, kcalOf, scaled } from './finding.ts';
 import type { Fitted } from './fitted.ts';
 import type { FoodIndex } from './food-index.ts';
-import { clamp } from './odds.ts';
+import { clamp, maxOf } from './odds.ts';
 import { keyOf, settingLikeness } from './plate-memory.ts';
 import { createPlateReader } from './read-any-plate.ts';
 import { findingsOf, weigh } from './read-weighed-plate.ts';
 import type { Scene } from './scene.ts';
 import { createSizeSigns, withSizeCorrection } from './size-correction.ts';
+import { addVectors } from './vectors.ts';
+
+/** Logits. On 99% of the weighed plates, no unknown food leads the known ones by much more than this. */
+const STRANGER_LEAD = 2.5;
+
+/** How far the best food that the weighed plates never showed leads the best one that they did. */
+function strangerLead(index: FoodIndex, { embedding }: Scene, known: string[]) {
+  const families = familiesOf(known);
+  const logits = addVectors([index.logitsOf(embedding), index.priors]);
+  const bestOf = (isKnown: boolean) =>
+    maxOf(logits.filter((_, place) => families.has(index.foods[place]!.family) === isKnown));
+  return bestOf(false) - bestOf(true);
+}
 
 /** Gives a photo to the general reader, to the one fitted on weighed plates, or in part to both. */
 export function createSceneReader(tower: VisionTower, index: FoodIndex, multiply: Multiply) {
   const readAny = createPlateReader(tower, index);
   const sizeSigns = createSizeSigns();
 
-  return async (
-    scene: Scene,
-    { weighed, familiar: [from, to], size, calibration }: Fitted,
-  ): Promise<Finding[]> => {
-    const familiarity = clamp((settingLikeness(keyOf(scene), weighed.plates) - from) / (to - from), 0, 1);
-    const seen = familiarity < 1 ? await readAny(scene, calibration.any) : [];
-    const general = withSizeCorrection(seen, sizeSigns(seen, scene.embedding), size);
-    if (familiarity === 0) return general;
-    const fitted = findingsOf(await weigh(scene, weighed, multiply), calibration.weighed);
-    if (familiarity === 1) return fitted;
+  async function readGenerally(scene: Scene, { calibration, size }: Fitted) {
+    const findings = await readAny(scene, calibration.any);
+    return withSizeCorrection(findings, sizeSigns(findings, scene.embedding), size);
+  }
 
-    // The general reader knows twenty times as many foods, so it keeps the naming when it is sure.
-    const isSure = general.every(({ confidence }) => confidence >= 0.8);
-    const [lead, other, weight] =
-      familiarity < 0.5 || isSure ? [general, fitted, familiarity] : [fitted, general, 1 - familiarity];
-    const factor = clamp(kcalOf(other) / Math.max(1, kcalOf(lead)), 1 / 4, 4) ** weight;
-    return lead.map((finding) => scaled(finding, factor));
+  return async (scene: Scene, fitted: Fitted): Promise<Finding[]> => {
+    const { weighed, familiar, calibration } = fitted;
+    const likeness = settingLikeness(keyOf(scene), weighed.plates);
+    const familiarity = clamp((likeness - familiar[0]) / (familiar[1] - familiar[0]), 0, 1);
+    if (familiarity === 0) return readGenerally(scene, fitted);
+
+    const learnt = findingsOf(await weigh(scene, weighed, multiply), calibration.weighed);
+    const knowsTheFood =
+      familiarity > 0.5 &&
+      strangerLead(index, scene, weighed.foodRefs) < STRANGER_LEAD * (2 * familiarity - 1);
+    if (knowsTheFood && familiarity === 1) return learnt;
+
+    // One reader names the foods, and both have a say in the energy.
+    const general = await readGenerally(scene, fitted);
+    const [namer, other, say] = knowsTheFood
+      ? [learnt, general, 1 - familiarity]
+      : [general, learnt, familiarity];
+    const factor = clamp(kcalOf(other) / Math.max(1, kcalOf(namer)), 1 / 4, 4) ** say;
+    return namer.map((finding) => scaled(finding, factor));
   };
 }

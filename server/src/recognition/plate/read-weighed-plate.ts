@@ -36,7 +36,7 @@ export interface Weighing {
 const SMALLEST_SHARE = 0.03;
 const MAX_ITEMS = 6;
 /** An ingredient is listed when its confidence and its share add up to this. */
-const WORTH_LISTING = 0.53;
+const WORTH_LISTING = 0.55;
 /** The rest of the energy estimate comes from the ingredients' table values. */
 const REGRESSION_WEIGHT = 0.6;
 /** How far grams may move from the estimated weight so that the items add up to the estimated energy. */
