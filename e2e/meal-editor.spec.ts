@@ -18,6 +18,7 @@ test('acceptance 10: a meal is deleted after a confirmation, and the day drops',
   await logAndOpenMeal(page);
   await expectAccessible(page);
   await button(page, 'Delete meal').click();
+  await expect(page.getByRole('dialog')).toContainText('Delete this meal?');
   await expectAccessible(page);
   await button(page, 'Cancel').click();
   await button(page, 'Delete meal').click();

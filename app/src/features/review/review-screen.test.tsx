@@ -127,6 +127,13 @@ test('a save that fails says why and keeps the corrections', async () => {
   expect((await diary.meals.byId(id)).items[1].grams).toBe(60);
 });
 
+test('a meal can be reviewed even if past meals cannot be read', async () => {
+  jest.spyOn(diary.meals, 'latestEstimated').mockRejectedValue(new Error('Read failed'));
+  await review();
+  expect(await screen.findByLabelText('Meal total')).toHaveTextContent(/^231 kcal/);
+  expect(screen.getByText(/Read failed/)).toBeOnTheScreen();
+});
+
 test('a photo taken for not food gets another look with a hint', async () => {
   const recognize = jest.fn().mockResolvedValue(OATMEAL_REPLY);
   await review(recognizedMeal(NO_FOOD_REPLY), recognize);
