@@ -73,6 +73,10 @@ test.each(['<0,5 g', '< 0.5g', 'less than 0.5 g'])('%s counts as half of its lim
   expect(read(YOGURT.replace('1.0 g', amount)).per100g.fatG).toBe(0.25);
 });
 
+test.each(['nil', 'Trace'])('%s counts as zero', (amount) => {
+  expect(read(YOGURT.replace('1.0 g', amount)).per100g.fatG).toBe(0);
+});
+
 test('a value that fails the 4/9/4 check is reported as read, flagged and Low', () => {
   const item = read(YOGURT.replace('3.7 g', '8.7 g'));
   expect(item.per100g.proteinG).toBe(8.7);

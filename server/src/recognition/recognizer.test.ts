@@ -51,6 +51,11 @@ describe('without OCR models', () => {
     });
   });
 
+  test('bars too blurred to scan give no number', async () => {
+    const reply = await recognize(drawBarcode('4006381333931', { blur: 3.6 }));
+    expect([reply.kind, reply.barcode]).toEqual(['barcode', undefined]);
+  });
+
   test('a carton is named from its look', async () => {
     const { kind, items } = await recognize(drawCarton('', 'Milk'));
     expect(kind).toBe('food');

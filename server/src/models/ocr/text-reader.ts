@@ -34,7 +34,7 @@ export interface TextReader {
   pages(photo: Photo, area: number): AsyncGenerator<Page>;
 }
 
-/** Reads places in the order given until `budget` line heights are spent, and gives back those left. */
+/** Reads places in the order given until `budget` line heights are spent. */
 export async function readPlaces(places: readonly LinePlace[], budget: number) {
   const lines: TextLine[] = [];
   for (const place of places) {
@@ -42,7 +42,7 @@ export async function readPlaces(places: readonly LinePlace[], budget: number) {
     if (budget < 0) break;
     lines.push(await place.read());
   }
-  return { lines, unread: places.slice(lines.length) };
+  return lines;
 }
 
 export const turned = ({ x, y }: Point, angle: number): Point => ({

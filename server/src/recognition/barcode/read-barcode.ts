@@ -63,7 +63,7 @@ export async function readBarcode(photo: Photo, reader: TextReader | undefined):
 async function readDigits(photo: Photo, reader: TextReader, guesses: string[]) {
   for (const area of DIGIT_AREAS) {
     for await (const { places } of reader.pages(photo, area)) {
-      const { lines } = await readPlaces(
+      const lines = await readPlaces(
         places.filter(({ cost }) => cost < 20),
         DIGIT_BUDGET,
       );

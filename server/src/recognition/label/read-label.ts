@@ -18,9 +18,9 @@ export interface PackageText {
 
 const DETECTION_AREA = 420_000;
 /** In line heights. A table's cells and row names are short, and the paragraphs around it are long. */
-const SHORT_LINE = 9;
-const BUDGET = { short: 320, rest: 260 };
-const LINES_AROUND_TABLE = { above: 11, below: 4, beside: 4 };
+const SHORT_LINE = 11;
+const BUDGET = { short: 450, batch: 30, rest: 260 };
+const LINES_AROUND_TABLE = { above: 11, below: 4.5, beside: 4 };
 
 const doubtsOf = (label: LabelReading | undefined) =>
   label ? label.doubtful.length + (label.balanced ? 0 : MAIN_NUTRIENTS.length) : Infinity;
@@ -44,28 +44,32 @@ export async function readLabel(reader: TextReader, photo: Photo): Promise<Packa
 
 const needsCloserLook = ({ doubtful }: LabelReading) => MAIN_NUTRIENTS.some((key) => doubtful.includes(key));
 
+/** From the top down, stopping a little under a table that adds up: vitamins and footnotes follow it. */
+async function readShortLines(places: LinePlace[]) {
+  const short = places.filter(({ cost }) => cost <= SHORT_LINE).sort((a, b) => a.y - b.y);
+  const lines: TextLine[] = [];
+  let label: LabelReading | undefined;
+  for (let spent = 0; spent < BUDGET.short && lines.length < short.length; spent += BUDGET.batch) {
+    const bottom = label?.balanced ? tableArea(label).bottom : Infinity;
+    const batch = short.slice(lines.length).filter(({ y }) => y < bottom);
+    if (batch.length === 0) break;
+    lines.push(...(await readPlaces(batch, BUDGET.batch)));
+    label = parseLabel(lines);
+  }
+  return { lines, label };
+}
+
 async function readPage({ places }: Page): Promise<PackageText> {
-  const shortestFirst = [...places].sort((a, b) => a.cost - b.cost);
-  const { lines } = await readPlaces(
-    shortestFirst.filter(({ cost }) => cost <= SHORT_LINE),
-    BUDGET.short,
-  );
-  const unread = shortestFirst.slice(lines.length);
-  const first = parseLabel(lines);
+  const { lines, label: first } = await readShortLines(places);
+  const unread = places.filter(({ cost }) => cost > SHORT_LINE).sort((a, b) => a.cost - b.cost);
 
   const beside = first ? unread.filter((place) => isInTable(place, first)) : [];
-  lines.push(...(await readPlaces(beside, BUDGET.rest)).lines);
+  lines.push(...(await readPlaces(beside, BUDGET.rest)));
   const second = parseLabel(lines);
   if (second?.balanced) return { lines, label: second };
 
-  lines.push(
-    ...(
-      await readPlaces(
-        unread.filter((place) => !beside.includes(place)),
-        BUDGET.rest,
-      )
-    ).lines,
-  );
+  const others = unread.filter((place) => !beside.includes(place));
+  lines.push(...(await readPlaces(others, BUDGET.rest)));
   return { lines, label: parseLabel(lines) };
 }
 

@@ -30,7 +30,7 @@ const FRONT = { area: 200_000, budget: 60 };
 async function readLargestPrint(reader: TextReader, photo: Photo): Promise<TextLine[]> {
   for await (const { places } of reader.pages(photo, FRONT.area)) {
     const largestFirst = places.filter(({ cost }) => cost > 2).sort((a, b) => b.height - a.height);
-    return (await readPlaces(largestFirst, FRONT.budget)).lines;
+    return readPlaces(largestFirst, FRONT.budget);
   }
   return [];
 }
