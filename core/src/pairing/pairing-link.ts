@@ -1,4 +1,4 @@
-import { type ServerConnection, serverConnectionSchema } from './server-connection.ts';
+import type { ServerConnection } from './server-connection.ts';
 
 const PREFIX = 'aifoodtracker://pair?';
 
@@ -12,6 +12,3 @@ export function readPairingLink(text: string) {
   const query = new URLSearchParams(link.slice(PREFIX.length));
   return { url: query.get('url') ?? '', token: query.get('token') ?? '' };
 }
-
-export const parsePairingLink = (text: string) =>
-  serverConnectionSchema.safeParse(readPairingLink(text)).data;

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { stripVTControlCharacters } from 'node:util';
-import { parsePairingLink } from '@tracker/core/pairing/pairing-link';
+import { readPairingLink } from '@tracker/core/pairing/pairing-link';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
@@ -28,7 +28,7 @@ describe('pairing', () => {
     prepareZXingModule({ overrides: { wasmBinary } });
 
     const [code] = await readBarcodes(await screenshotOf(await pairingInstructions(connection)));
-    expect(parsePairingLink(code.text)).toEqual(connection);
+    expect(readPairingLink(code.text)).toEqual(connection);
   });
 
   it('offers the Wi-Fi address before virtual ones, and never a public one', () => {

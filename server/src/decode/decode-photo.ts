@@ -1,3 +1,5 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- so that bench/ sees the types too
+/// <reference path="./heic-decode.d.ts" />
 import sharp, { type Sharp } from 'sharp';
 import type { Photo } from '../recognition/photo.ts';
 import { Refusal } from '../refusal.ts';

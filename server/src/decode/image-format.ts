@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal.ts';
 
-export const SIGNATURE_BYTES = 32;
+const SIGNATURE_BYTES = 32;
 
 // Only these four reach a decoder: sharp would also open SVG, TIFF, GIF and others, which no camera sends.
 const SIGNATURES = {
