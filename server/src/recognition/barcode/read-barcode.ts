@@ -23,7 +23,11 @@ const SHARPEN_BARS = [
 
 async function scan(image: Sharp): Promise<Scan[]> {
   const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  const frame = { data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length), ...info };
+  const frame = {
+    data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
+    ...info,
+    colorSpace: 'srgb' as const,
+  };
   return readBarcodes(frame, { formats: ['EANUPC'], tryInvert: false });
 }
 
