@@ -39,7 +39,7 @@ export function readPlateLabels(folder: string) {
   return labels.data;
 }
 
-const stems = (name: string) =>
+export const stems = (name: string) =>
   normalizeName(name.replace(/\(raw\)/, ''))
     .split(' ')
     .map((word) => word.replace(/ies$/, 'y').replace(/(?<=o|sh|ch)es$|(?<!s)s$/, ''));

@@ -22,7 +22,7 @@ export interface Hint {
 }
 
 const DENIAL =
-  /(?:\b(?:no|not|without|sin|ohne|keine?n?|nicht|sans|pas de)\b|没有|不要|不加|不是)([^,.;，。]*?)(?=$|[,.;，。]|\b(?:but|with|pero|con|aber|mit|mais|avec)\b)/giu;
+  /(?:\b(?:no|not|without|sin|ohne|keine?n?|nicht|sans|pas de)\b|没有|不要|不加|不是)([^,.;，。]*?)(?:$|(?:[,.;，。]\s*)?(?:\b(?:but|pero|sino|aber|sondern|mais)\b|而是)|[,.;，。]|(?=\b(?:with|con|mit|avec)\b))/giu;
 const STARTS_AS_EXTRA = /^\W*(?:(?:with|and|plus|also|extra|con|y|mit|und|avec|et)\b|加|配|还有)/iu;
 const HALF =
   /\b(?:(?:ate|had|only) half(?: of it)?(?=\s*(?:$|[,.;]))|half (?:a |the )?(?:portion|plate|serving)|media ración|halbe portion|demi-portion)|^\s*half\s*$|半份/iu;
@@ -50,12 +50,12 @@ export async function readHint(text: string, locale: string): Promise<Hint> {
 }
 
 /** The finding that a mention speaks of: the same kind of food, one that it was taken for, or the main one. */
-function meant({ food, isExtra }: Mention, open: Finding[]) {
+function meant({ food, isExtra }: Mention, open: Finding[], accepted: Finding | undefined) {
   const isKin = (other: { food: CatalogueFood }) => other.food.family === food.family;
   const canRename = food.role !== 'condiment';
   return (
     open.find(isKin) ??
-    open.find(({ alternatives }) => canRename && alternatives.some(isKin)) ??
+    open.find((finding) => canRename && finding !== accepted && finding.alternatives.some(isKin)) ??
     open.find((finding) => canRename && !isExtra && isDrink(finding.food) === isDrink(food))
   );
 }
@@ -90,8 +90,10 @@ function withoutDenied(findings: Finding[], denied: CatalogueFood[]): Finding[] 
 export function applyHint(seen: Finding[], { named, denied, portion }: Hint): Finding[] {
   const findings = withoutDenied(seen, denied).map((finding) => scaled(finding, portion));
   const open = new Set(findings);
+  // "With milk" adds to the coffee, even if the coffee might have been milk.
+  const accepted = named[0]?.isExtra ? findings[0] : undefined;
   for (const mention of named) {
-    const finding = meant(mention, [...open]);
+    const finding = meant(mention, [...open], accepted);
     const hinted = renamed(finding, mention, portion);
     if (finding) findings[findings.indexOf(finding)] = hinted;
     else findings.push(hinted);

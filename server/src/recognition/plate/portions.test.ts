@@ -21,17 +21,17 @@ test('a clear count gives whole pieces', () => {
 });
 
 test('doubt between two foods lands between their energies', () => {
-  const [rice, nuts] = ['rice', 'trail-mix'].map(catalogueFood);
+  const [rice, fries] = ['rice', 'french-fries'].map(catalogueFood);
   const kcal = (food, grams = gramsOf(food, extentOf())) => grams * food.per100g.kcal;
   const grams = hedgedGrams(
     rice,
     [
       { food: rice, chance: 0.3 },
-      { food: nuts, chance: 0.3 },
+      { food: fries, chance: 0.3 },
     ],
     extentOf(),
   );
-  expect(kcal(rice, grams) / Math.sqrt(kcal(rice) * kcal(nuts))).toBeCloseTo(1);
+  expect(kcal(rice, grams) / Math.sqrt(kcal(rice) * kcal(fries))).toBeCloseTo(1);
 });
 
 test('more of a food never weighs less', () => {

@@ -28,12 +28,14 @@ const SMALLEST_USUAL_SHARE = 0.3;
 const SHARE_POWER = 0.6;
 /** A served plate shows a rim: 21 cm of food on 27 cm of plate. */
 const USUAL_FILL = 0.6;
-/** Above 1, since a wider heap is also higher. */
-const FILL_POWER = 1.2;
+/** A wider heap is also higher: volume goes with area to the power of 1.5. */
+const FILL_POWER = 1.5;
 /** A close-up hides the rim without holding more food. */
-const FILL_RANGE = [0.15, 1.1] as const;
+const FILL_RANGE = [0.2, 1.1] as const;
 /** In natural logs: how far a count may lead away from what the area suggests. */
 const COUNT_DOUBT = 0.9;
+/** A salad that might be something richer must not grow to a kilogram. */
+const MOST_HEDGE = 3;
 
 export function createCounter() {
   const [pieces, slices] = [COUNT_PROMPTS, PIZZA_COUNT_PROMPTS].map((groups) => groups.map(meanEmbedding));
@@ -82,7 +84,10 @@ export function hedgedGrams(food: CatalogueFood, guesses: Guess[], extent: Exten
   const logs = guesses.map(
     (guess) =>
       guess.chance *
-      Math.log(gramsOf(guess.food, extent) * (energyDensity(guess.food) / energyDensity(food))),
+      Math.log(
+        gramsOf(guess.food, extent) *
+          clamp(energyDensity(guess.food) / energyDensity(food), 1 / MOST_HEDGE, MOST_HEDGE),
+      ),
   );
   return Math.exp(sum(logs) / sum(guesses.map(({ chance }) => chance)));
 }

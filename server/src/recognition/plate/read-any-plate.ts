@@ -1,24 +1,19 @@
-import { catalogueFood } from '@tracker/core/foods/catalogue';
 import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
 import type { VisionTower } from '../../models/siglip/vision-tower.ts';
-import { isComposed, oddsBeside, usualSidesOf } from './company.ts';
+import { isComposed, oddsBeside } from './company.ts';
 import { type Claim, CONTEXT, dividePlate } from './divide-plate.ts';
-import { type Finding, MAX_ALTERNATIVES, scaled } from './finding.ts';
+import { type Finding, MAX_ALTERNATIVES } from './finding.ts';
 import type { FoodIndex } from './food-index.ts';
-import { chanceFrom, LOGIT_SCALE, logOdds, sigmoid, softmax, sum } from './odds.ts';
+import { createRiceCheck } from './hidden-rice.ts';
+import { chanceFrom, logOdds, softmax, sum } from './odds.ts';
 import { createCounter, type Extent, gramsOf, type Guess, hedgedGrams } from './portions.ts';
-import { RICE_CONTRAST } from './prompts.ts';
 import { embedRegions, type Scene } from './scene.ts';
-import { contrastOf } from './text-bank.ts';
-import { addVectors, dot, type Vector } from './vectors.ts';
+import { addVectors, type Vector } from './vectors.ts';
 
 const GUESSES = 20;
 const PER_FAMILY = 2;
 const FOOD_ALONE = 0.3;
 const SMALLEST_SHARE = 0.08;
-/** 95% of the weighed plates that hold no rice score below this. */
-const RICE_FROM = -2;
-const RICE_SHARE = 0.35;
 
 function likeliest(index: FoodIndex, logits: Vector): Guess[] {
   const chances = softmax(addVectors([logits, index.priors]));
@@ -48,35 +43,6 @@ function findingFrom(guesses: Guess[], extent: Extent, calibration: number[]): F
     signs,
     alternatives: varied(others).map((other) => ({ food: other, grams: gramsAs(other) })),
     gramsAs,
-  };
-}
-
-/** Rice under a curry shows in the look of the whole dish even when no window sees it. */
-function createRiceCheck() {
-  const rice = catalogueFood('rice')!;
-  const direction = contrastOf(RICE_CONTRAST);
-  const holdsRice = ({ food }: Finding) =>
-    food.family === rice.family ||
-    food.parts?.some(({ foodRef }) => catalogueFood(foodRef)?.family === rice.family);
-
-  return (findings: Finding[], scene: Scene, extent: Extent): Finding[] => {
-    const evidence = LOGIT_SCALE * dot(direction, scene.embedding) - RICE_FROM;
-    const isUsual = findings.some(({ food }) => usualSidesOf(food).has(rice.family));
-    if (evidence < 0 || !isUsual || findings.some(holdsRice)) return findings;
-    const gramsAs = (food: CatalogueFood) => gramsOf(food, extent);
-    const alternatives = ['brown-rice', 'noodles'].map((foodRef) => catalogueFood(foodRef)!);
-    return [
-      ...findings.map((finding) => scaled(finding, 1 - extent.share / 2)),
-      {
-        food: rice,
-        grams: gramsAs(rice),
-        // It was not seen, so it is never High.
-        confidence: Math.min(0.75, sigmoid(evidence)),
-        signs: [],
-        alternatives: alternatives.map((food) => ({ food, grams: gramsAs(food) })),
-        gramsAs,
-      },
-    ];
   };
 }
 
@@ -125,6 +91,6 @@ export function createPlateReader(tower: VisionTower, index: FoodIndex) {
       foods[rank] = finding.food;
       return finding;
     });
-    return withHiddenRice(findings, scene, { share: RICE_SHARE, fill: scene.fill, ...count(overall) });
+    return withHiddenRice(findings, scene.embedding, { fill: scene.fill, ...count(overall) });
   };
 }

@@ -12,8 +12,8 @@ import type { Scene } from './scene.ts';
 import { createSizeSigns, withSizeCorrection } from './size-correction.ts';
 import { addVectors } from './vectors.ts';
 
-/** Logits. On 99% of the weighed plates, no unknown food leads the known ones by much more than this. */
-const STRANGER_LEAD = 2.5;
+/** Logits. On a weighed plate, a food that was never fitted hardly ever leads the fitted ones by this much. */
+const STRANGER_LEAD = 4;
 
 /** How far the best food that the weighed plates never showed leads the best one that they did. */
 function strangerLead(index: FoodIndex, { embedding }: Scene, known: string[]) {
@@ -43,7 +43,7 @@ export function createSceneReader(tower: VisionTower, index: FoodIndex, multiply
     const learnt = findingsOf(await weigh(scene, weighed, multiply), calibration.weighed);
     const knowsTheFood =
       familiarity > 0.5 &&
-      strangerLead(index, scene, weighed.foodRefs) < STRANGER_LEAD * (2 * familiarity - 1);
+      strangerLead(index, scene, weighed.foodRefs) < STRANGER_LEAD * (2 * familiarity - 1) ** 2;
     if (knowsTheFood && familiarity === 1) return learnt;
 
     // One reader names the foods, and both have a say in the energy.
