@@ -33,14 +33,29 @@ export function likenessToDish(photo: Fingerprint | undefined, dish: Dish) {
   );
 }
 
-/** The dishes whose mean look is closest, of those that reach `least`. */
+const tables = new WeakMap<readonly Dish[], { like: Fingerprint; rows: Float32Array }>();
+
+/** Every dish's look in one block of memory, which is scanned several times quicker than 2,000 small ones. */
+function looksOf(dishes: readonly Dish[], like: Fingerprint) {
+  const known = tables.get(dishes);
+  if (known && comparable(known.like, like)) return known.rows;
+  const width = directionOf(like).length;
+  const rows = new Float32Array(dishes.length * width);
+  dishes.forEach((dish, row) => rows.set(lookOf(dish, like) ?? [], row * width));
+  tables.set(dishes, { like, rows });
+  return rows;
+}
+
+/** The dishes whose mean look is closest, of those that reach `least`, which must be above 0. */
 export function lookalikes(photo: Fingerprint, dishes: readonly Dish[], count: number, least: number) {
   const direction = directionOf(photo);
+  const rows = looksOf(dishes, photo);
+  const width = direction.length;
   const close: { dish: Dish; cosine: number }[] = [];
-  for (const dish of dishes) {
-    const mean = lookOf(dish, photo);
-    const cosine = mean ? dot(mean, direction) : -1;
-    if (cosine >= least) close.push({ dish, cosine });
+  for (let row = 0; row < dishes.length; row++) {
+    let cosine = 0;
+    for (let i = 0, at = row * width; i < width; i++, at++) cosine += rows[at]! * direction[i]!;
+    if (cosine >= least) close.push({ dish: dishes[row]!, cosine });
   }
   return close
     .sort((a, b) => b.cosine - a.cosine)

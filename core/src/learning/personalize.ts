@@ -25,7 +25,7 @@ const SMALLEST_CORRECTION = { share: 0.05, mealKcal: 15, itemKcal: 3 };
  * Every `estimate` stays as the server gave it, so a correction is never learnt from itself.
  */
 export function personalize(meal: Meal, confirmed: readonly Meal[], dishes: readonly Dish[]): Personalized {
-  const lessons = lessonsIn(confirmed).filter(({ id }) => id !== meal.id);
+  const lessons = lessonsIn(confirmed);
   if (!hasEstimate(meal) || lessons.length === 0) return { meal, changes: [] };
 
   const named = meal.items.map((item) => withOwnFood(item, meal, lessons));

@@ -26,38 +26,40 @@ function covarianceByLook(a: Lesson, b: Lesson) {
   );
 }
 
-/** All but one of the lessons are the same from one photo to the next, and records never change in place. */
-const covariances = new WeakMap<Lesson, WeakMap<Lesson, number>>();
-
-function rememberedCovariances(lesson: Lesson, others: readonly Lesson[]) {
-  const known = covariances.get(lesson) ?? new WeakMap<Lesson, number>();
-  covariances.set(lesson, known);
-  return others.map(
-    (other) => known.get(other) ?? known.set(other, covarianceByLook(lesson, other)).get(other)!,
-  );
-}
-
-/** By how much this user's meals like this one have exceeded the estimate. Zero if none was ever corrected. */
-export function usualError(meal: Lesson, lessons: readonly Lesson[]): number {
+function fit(lessons: readonly Lesson[]) {
   // Measured from the lessons' own mean, or one small meal made larger would make all large meals smaller.
   const meanSize = lessons.reduce((sum, lesson) => sum + estimatedSize(lesson), 0) / lessons.length;
   const leverOf = (lesson: Lesson) => SPREAD_OF_SLOPE * (estimatedSize(lesson) - meanSize);
   const levers = lessons.map(leverOf);
 
+  function covariances(meal: Lesson, count: number) {
+    const lever = leverOf(meal);
+    return lessons.slice(0, count).map((lesson, at) => covarianceByLook(meal, lesson) + lever * levers[at]!);
+  }
+
   const matrix = lessons.map((lesson, at) => {
-    const row = rememberedCovariances(lesson, lessons.slice(0, at + 1)).map(
-      (byLook, i) => byLook + levers[at]! * levers[i]!,
-    );
+    const row = covariances(lesson, at + 1);
     row[at]! += (wasCorrected(lesson) ? NOISE.corrected : NOISE.unchanged) ** 2;
     return row;
   });
   const errors = lessons.map((lesson) => limited(confirmedSize(lesson) - estimatedSize(lesson)));
   const weights = solveSymmetric(matrix, errors);
-  const lever = leverOf(meal);
-  return limited(
-    lessons.reduce(
-      (sum, lesson, at) => sum + weights[at]! * (covarianceByLook(meal, lesson) + lever * levers[at]!),
-      0,
-    ),
-  );
+  const predict = (meal: Lesson) =>
+    limited(
+      covariances(meal, lessons.length).reduce((sum, covariance, at) => sum + weights[at]! * covariance, 0),
+    );
+  return { lessons, predict };
+}
+
+/** By newest lesson. Records never change in place, so the same records give the same fit. */
+const fits = new WeakMap<Lesson, ReturnType<typeof fit>>();
+
+/** By how much this user's meals like this one have exceeded the estimate. Zero if none was ever corrected. */
+export function usualError(meal: Lesson, lessons: readonly Lesson[]): number {
+  const [newest] = lessons;
+  if (!newest) return 0;
+  const known = fits.get(newest)?.lessons;
+  if (known?.length !== lessons.length || known.some((lesson, at) => lesson !== lessons[at]))
+    fits.set(newest, fit(lessons));
+  return fits.get(newest)!.predict(meal);
 }
