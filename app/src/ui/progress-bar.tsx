@@ -1,3 +1,4 @@
+import { clamp } from '@tracker/core/nutrition/clamp';
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../platform/reduced-motion';
@@ -13,7 +14,7 @@ interface ProgressBarProps {
   mark?: number;
 }
 
-export const toPercent = (share: number) => Math.round(Math.min(Math.max(share, 0), 1) * 1000) / 10;
+export const toPercent = (share: number) => Math.round(clamp(share, { min: 0, max: 1 }) * 1000) / 10;
 
 const progressRole = (label: string, share: number) =>
   ({

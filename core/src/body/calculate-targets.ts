@@ -22,7 +22,7 @@ function kcalTarget(profile: Profile, kg: number, expenditure: number): number {
   const deficit = isSafeToLose(profile, kg) ? Math.min(500, 0.2 * expenditure) : 0;
   const change = { lose: -deficit, maintain: 0, gain: 250 }[profile.aim];
   const floor = Math.max(KCAL_FLOOR[profile.sex], Math.ceil(restingKcal(profile, kg) / 10) * 10);
-  return Math.min(Math.max(roundTo(10, expenditure + change), floor), TARGET_RANGES.kcal.max);
+  return clamp(roundTo(10, expenditure + change), { min: floor, max: TARGET_RANGES.kcal.max });
 }
 
 /** Daily targets for a body and its aim. Pass `expenditure` once the diary has measured it. */

@@ -6,11 +6,11 @@ import { itemFromFood, itemFromTotals, usualGrams } from '../meals/item-from.ts'
 import { MAX_GRAMS, type MealItem, MIN_GRAMS } from '../meals/meal-item.ts';
 import type { Nutrients } from '../nutrition/nutrients.ts';
 import type { VolumeUnit } from '../settings/settings.ts';
-import { fromMl, toMl } from '../water/volume.ts';
+import { type AmountUnit, amountToGrams, gramsToAmount } from '../meals/amount.ts';
+import { clamp } from '../nutrition/clamp.ts';
 
 /** A food as search offers it; one the user has had before knows its last amount. */
 export type KnownFood = Food & Partial<Pick<SavedFood, 'kind' | 'favourite' | 'lastGrams'>>;
-export type AmountUnit = 'g' | VolumeUnit;
 
 /** `amount` is kept as typed, so it can be empty or out of range until the user has corrected it. */
 export interface FoodEntry {
@@ -46,10 +46,10 @@ export type PlateEntry = FoodEntry | DishEntry | CaloriesEntry;
 type Measure = Pick<FoodEntry, 'food' | 'unit'>;
 
 export const gramsOf = ({ food, unit }: Measure, amount: number) =>
-  unit === 'g' ? amount : toMl(amount, unit) * (food.gramsPerMl ?? 1);
+  amountToGrams(amount, unit, food.gramsPerMl);
 
 export const amountOf = ({ food, unit }: Measure, grams: number) =>
-  unit === 'g' ? Math.round(grams * 100) / 100 : fromMl(grams / (food.gramsPerMl ?? 1), unit);
+  gramsToAmount(grams, unit, food.gramsPerMl);
 
 export const startingGrams = (food: KnownFood) => food.lastGrams ?? usualGrams(food);
 
@@ -135,5 +135,5 @@ export function stepPortions(dish: Dish, portions: number | undefined, direction
 export function stepFood(entry: FoodEntry, portion: HouseholdPortion, direction: 1 | -1): FoodEntry {
   const count = stepCount(countOf(gramsOf(entry, entry.amount || 0), portion), direction, 1);
   const { min, max } = amountRange(entry);
-  return { ...entry, amount: Math.max(min, Math.min(max, amountOf(entry, count * portion.grams))) };
+  return { ...entry, amount: clamp(amountOf(entry, count * portion.grams), { min, max }) };
 }

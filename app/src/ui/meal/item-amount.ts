@@ -1,8 +1,9 @@
+import { amountToGrams, gramsToAmount } from '@tracker/core/meals/amount';
 import { gramsSchema, MAX_GRAMS, type MealItem, MIN_GRAMS } from '@tracker/core/meals/meal-item';
 import type { VolumeUnit } from '@tracker/core/settings/settings';
-import { fromMl, toMl } from '@tracker/core/water/volume';
+import { fromMl } from '@tracker/core/water/volume';
 
-/** Foods are typed in grams and drinks by volume; both are stored as grams. */
+/** How an item's amount is typed: its unit, its range and the way to and from grams. */
 export function amountScale({ gramsPerMl }: MealItem, volumeUnit: VolumeUnit) {
   if (!gramsPerMl) {
     const same = (grams: number) => grams;
@@ -10,8 +11,8 @@ export function amountScale({ gramsPerMl }: MealItem, volumeUnit: VolumeUnit) {
   }
   return {
     unit: volumeUnit,
-    toAmount: (grams: number) => fromMl(grams / gramsPerMl, volumeUnit),
-    toGrams: (amount: number) => Math.round(toMl(amount, volumeUnit) * gramsPerMl * 100) / 100,
+    toAmount: (grams: number) => gramsToAmount(grams, volumeUnit, gramsPerMl),
+    toGrams: (amount: number) => amountToGrams(amount, volumeUnit, gramsPerMl),
     min: Math.ceil(fromMl(2 * MIN_GRAMS, volumeUnit)),
     max: Math.floor(fromMl(Math.floor(MAX_GRAMS / gramsPerMl), volumeUnit)),
   };
