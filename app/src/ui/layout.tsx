@@ -12,8 +12,8 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap, grow, align, justify, style, ...rest }: StackProps) {
-  const arrangement = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[arrangement, grow && styles.grow, style]} />;
+  const arrangement = { alignItems: align, justifyContent: justify };
+  return <View {...rest} style={[gap && gaps[gap], arrangement, grow && styles.grow, style]} />;
 }
 
 export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
@@ -49,6 +49,16 @@ export function Section({
     </Stack>
   );
 }
+
+// Not inline: on the web an inline gap would beat a caller's own rowGap.
+const gaps = StyleSheet.create({
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+  xxl: { gap: space.xxl },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

@@ -5,7 +5,6 @@ import { AGE_YEARS, HEIGHT_CM, profileSchema } from '@tracker/core/body/profile'
 import { weightEntrySchema } from '@tracker/core/body/weight-entry';
 import { toLocalDate } from '@tracker/core/time/local-time';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import { logWeight } from '../../data/actions/log-weight';
 import { setTargets } from '../../data/actions/set-targets';
@@ -25,6 +24,7 @@ import { showToast } from '../../ui/toast-store';
 import { useAttempt } from '../../ui/use-action';
 import { CalculatedTargets } from './calculated-targets';
 import { useWeightMeasure } from './use-weight-measure';
+import { useShareOfRow } from '../../ui/use-share-of-row';
 
 const formSchema = profileSchema.extend({ kg: weightEntrySchema.shape.kg });
 const resolver = zodResolver(formSchema);
@@ -39,6 +39,7 @@ export function CalculatorScreen() {
 }
 
 function Calculator({ lastKg }: { lastKg?: number }) {
+  const share = useShareOfRow(104);
   const { body, settings, common } = useMessages();
   const t = body.calculator;
   const navigation = useAppNavigation();
@@ -87,7 +88,7 @@ function Calculator({ lastKg }: { lastKg?: number }) {
           <FormMeasure
             control={control}
             name="age"
-            style={styles.figure}
+            style={share}
             label={t.age}
             inputMode="numeric"
             measure={{ range: AGE_YEARS, unit: t.years, toStored: Math.floor }}
@@ -95,14 +96,14 @@ function Calculator({ lastKg }: { lastKg?: number }) {
           <FormMeasure
             control={control}
             name="heightCm"
-            style={styles.figure}
+            style={share}
             label={t.height}
             measure={{ range: HEIGHT_CM, unit: t.heightUnit[weightUnit], ...(weightUnit === 'lb' && INCHES) }}
           />
           <FormMeasure
             control={control}
             name="kg"
-            style={styles.figure}
+            style={share}
             label={body.weight.title}
             measure={useWeightMeasure()}
           />
@@ -135,5 +136,3 @@ function Calculator({ lastKg }: { lastKg?: number }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: 104 } });

@@ -6,7 +6,7 @@ import {
 } from '@tracker/core/settings/settings';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
-import { Linking, Platform, StyleSheet } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useDiary, useSettings } from '../../data/diary-context';
 import { useMessages } from '../../i18n/locale';
 import { notifications } from '../../platform/notifications';
@@ -19,11 +19,13 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/use-action';
+import { useShareOfRow } from '../../ui/use-share-of-row';
 
 const onWeb = Platform.OS === 'web';
 
 /** Each valid change is stored at once. */
 export function RemindersScreen() {
+  const share = useShareOfRow(150);
   const { reminders: t } = useMessages().settings;
   const diary = useDiary();
   const attempt = useAttempt();
@@ -85,14 +87,14 @@ export function RemindersScreen() {
           <DateTimeField
             mode="time"
             label={t.from}
-            style={styles.edge}
+            style={share}
             value={window.windowStart}
             onChange={(windowStart) => changeWindow({ windowStart })}
           />
           <DateTimeField
             mode="time"
             label={t.until}
-            style={styles.edge}
+            style={share}
             value={window.windowEnd}
             onChange={(windowEnd) => changeWindow({ windowEnd })}
           />
@@ -113,5 +115,3 @@ export function RemindersScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ edge: { flexGrow: 1, flexBasis: 150 } });

@@ -3,7 +3,6 @@ import type { Settings } from '@tracker/core/settings/settings';
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDiary, useSettings } from '../../data/diary-context';
 import { useLocale } from '../../i18n/locale';
 import { Icon } from '../../ui/icon';
@@ -12,10 +11,12 @@ import { List, ListRow } from '../../ui/list-row';
 import { LabelledChoice } from '../../ui/segmented';
 import { Sheet } from '../../ui/sheet';
 import { useAttempt } from '../../ui/use-action';
+import { useShareOfRow } from '../../ui/use-share-of-row';
 
 const LANGUAGE_NAMES = { en: 'English', es: 'Español', de: 'Deutsch', fr: 'Français', zh: '中文' };
 
 export function Preferences() {
+  const share = useShareOfRow(130);
   const { messages, language: current } = useLocale();
   const { settings: t, common } = messages;
   const diary = useDiary();
@@ -39,7 +40,7 @@ export function Preferences() {
         <Row wrap gap="lg">
           <LabelledChoice
             label={t.volumeUnit}
-            style={styles.unit}
+            style={share}
             values={['ml', 'floz']}
             names={common.units}
             value={volumeUnit}
@@ -47,7 +48,7 @@ export function Preferences() {
           />
           <LabelledChoice
             label={t.weightUnit}
-            style={styles.unit}
+            style={share}
             values={['kg', 'lb']}
             names={common.units}
             value={weightUnit}
@@ -71,5 +72,3 @@ export function Preferences() {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ unit: { flexGrow: 1, flexBasis: 130 } });

@@ -3,7 +3,6 @@ import { TARGET_RANGES, type Targets, targetsSchema } from '@tracker/core/goals/
 import { kcalFromMacros } from '@tracker/core/nutrition/nutrients';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { setTargets } from '../../data/actions/set-targets';
 import { useDiary } from '../../data/diary-context';
 import { useTargets } from '../../data/use-targets';
@@ -20,6 +19,7 @@ import { Screen } from '../../ui/screen';
 import { Splash } from '../../ui/splash';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast-store';
+import { useShareOfRow } from '../../ui/use-share-of-row';
 
 const resolver = zodResolver(targetsSchema);
 
@@ -29,6 +29,7 @@ export function TargetsScreen() {
 }
 
 function TargetsForm({ targets }: { targets: Targets }) {
+  const share = useShareOfRow(100);
   const { settings, common, today } = useMessages();
   const t = settings.targets;
   const format = useFormat();
@@ -63,7 +64,7 @@ function TargetsForm({ targets }: { targets: Targets }) {
                 {...whole}
                 key={key}
                 name={key}
-                style={styles.macro}
+                style={share}
                 label={common.nutrient[key]}
                 measure={{ range: TARGET_RANGES[key], unit: common.units.g, toStored: Math.round }}
               />
@@ -85,5 +86,3 @@ function TargetsForm({ targets }: { targets: Targets }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ macro: { flexGrow: 1, flexBasis: 88 } });

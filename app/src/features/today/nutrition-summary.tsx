@@ -11,6 +11,7 @@ import { MACROS } from '../../ui/macro-line';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useShareOfRow } from '../../ui/use-share-of-row';
 import { CalorieRing } from './calorie-ring';
 import { NutritionSheet } from './nutrition-sheet';
 
@@ -23,13 +24,14 @@ interface NutritionSummaryProps {
 export function NutritionSummary({ meals, eaten, targets }: NutritionSummaryProps) {
   const t = useMessages();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const share = useShareOfRow(140);
   const [showsDetail, setShowsDetail] = useState(false);
   const energy = `${format.number(eaten.kcal ?? 0)} / ${format.kcal(targets.kcal)}`;
   return (
     <Row wrap gap={width < 360 ? 'lg' : 'xl'} justify="center">
       <CalorieRing eaten={eaten.kcal ?? 0} target={targets.kcal} size={width < 360 ? 120 : 152} />
-      <Stack gap="sm" style={[styles.figures, { flexBasis: 140 * fontScale }]}>
+      <Stack gap="sm" style={share}>
         <Touchable
           label={`${energy}, ${t.today.detail.title}`}
           onPress={() => setShowsDetail(true)}
@@ -65,7 +67,6 @@ export function NutritionSummary({ meals, eaten, targets }: NutritionSummaryProp
 }
 
 const styles = StyleSheet.create({
-  figures: { flexGrow: 1, flexShrink: 1 },
   energy: { marginVertical: -8 },
   shrink: { flexShrink: 1 },
   macro: { rowGap: 0 },

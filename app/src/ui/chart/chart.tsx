@@ -48,7 +48,8 @@ export function Chart({ description, ticks, ...plot }: ChartProps) {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: 104, borderBottomWidth: 1 },
+  // The canvas would swallow a scroll that starts on it.
+  plot: { height: 104, borderBottomWidth: 1, pointerEvents: 'none' },
   ticks: { gap: 0 },
   underBar: { flex: 1 },
 });

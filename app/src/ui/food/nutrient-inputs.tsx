@@ -1,8 +1,8 @@
 import type { NutrientKey, Nutrients } from '@tracker/core/nutrition/nutrients';
-import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/locale';
 import { Row } from '../layout';
 import { NumberField } from '../number-field';
+import { useShareOfRow } from '../use-share-of-row';
 
 export const MAIN_NUTRIENTS: NutrientKey[] = ['kcal', 'proteinG', 'fatG', 'carbsG'];
 
@@ -25,6 +25,7 @@ export function NutrientInputs({
   cautionOf,
   autoFocus,
 }: NutrientInputsProps) {
+  const share = useShareOfRow(130);
   const t = useMessages().common;
   return (
     <Row wrap gap="md" align="flex-start">
@@ -38,11 +39,9 @@ export function NutrientInputs({
           caution={cautionOf?.(key)}
           autoFocus={autoFocus && index === 0}
           onChange={(amount) => onChange({ [key]: amount })}
-          style={styles.field}
+          style={share}
         />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: '45%' } });

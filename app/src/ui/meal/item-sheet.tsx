@@ -15,7 +15,6 @@ import {
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDiary } from '../../data/diary-context';
 import { foodReference } from '../../data/food-reference';
 import { useLoaded } from '../../data/use-loaded';
@@ -26,6 +25,7 @@ import { List, ListRow } from '../list-row';
 import { NumberField } from '../number-field';
 import { Sheet } from '../sheet';
 import { TextField } from '../text-field';
+import { useShareOfRow } from '../use-share-of-row';
 
 const FIELDS = ['kcal', 'proteinG', 'fatG', 'carbsG'] as const;
 
@@ -94,6 +94,7 @@ interface NutrientFieldsProps {
 }
 
 function NutrientFields({ item, value, onChange }: NutrientFieldsProps) {
+  const share = useShareOfRow(130);
   const { common, photo } = useMessages();
   const weighed = isWeighed(item);
   return (
@@ -110,7 +111,7 @@ function NutrientFields({ item, value, onChange }: NutrientFieldsProps) {
               value={value[key]}
               error={schemaFor(item).shape[key].safeParse(value[key]).success ? undefined : error}
               onChange={(amount) => onChange({ ...value, [key]: amount })}
-              style={styles.field}
+              style={share}
             />
           );
         })}
@@ -118,5 +119,3 @@ function NutrientFields({ item, value, onChange }: NutrientFieldsProps) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: '45%' } });

@@ -2,13 +2,14 @@ import type { Meal } from '@tracker/core/meals/meal';
 import { mealTypeSchema } from '@tracker/core/meals/meal-time';
 import { movedTo } from '@tracker/core/meals/new-meal';
 import { clockTimeOf, momentAt, toTimestamp } from '@tracker/core/time/local-time';
-import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/locale';
 import { DateTimeField } from '../date-time-field';
 import { Row, Section } from '../layout';
 import { Segmented } from '../segmented';
+import { useShareOfRow } from '../use-share-of-row';
 
 export function WhenFields({ meal, onChange }: { meal: Meal; onChange: (meal: Meal) => void }) {
+  const share = useShareOfRow(160);
   const { common, photo } = useMessages();
   const clock = clockTimeOf(meal.eatenAt);
   const move = (date: string, time: string) => onChange(movedTo(meal, toTimestamp(momentAt(date, time))));
@@ -27,7 +28,7 @@ export function WhenFields({ meal, onChange }: { meal: Meal; onChange: (meal: Me
           label={common.date}
           value={meal.localDate}
           onChange={(date) => move(date, clock)}
-          style={styles.field}
+          style={share}
         />
         <DateTimeField
           hideLabel
@@ -35,11 +36,9 @@ export function WhenFields({ meal, onChange }: { meal: Meal; onChange: (meal: Me
           label={common.time}
           value={clock}
           onChange={(time) => move(meal.localDate, time)}
-          style={styles.field}
+          style={share}
         />
       </Row>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 } });
