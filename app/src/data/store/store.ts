@@ -17,15 +17,15 @@ export type Collections = Record<CollectionName, RxCollection<Envelope>>;
 
 const recordOf = <T>(document: RxDocument<Envelope>) => document.toJSON(true).record as T;
 
-const lastAnswers = new WeakMap<object, unknown[]>();
+const lastAnswers = new WeakMap<object, { documents: unknown[]; records: unknown[] }>();
 
 /** The same array for as long as the answer is the same, so that callers can cache work by its identity. */
 function stableAnswer<T>(question: object, documents: RxDocument<Envelope>[]): T[] {
-  const records = documents.map(recordOf<T>);
   const last = lastAnswers.get(question);
-  if (last?.length === records.length && records.every((record, at) => record === last[at]))
-    return last as T[];
-  lastAnswers.set(question, records);
+  if (last?.documents.length === documents.length && documents.every((it, at) => it === last.documents[at]))
+    return last.records as T[];
+  const records = documents.map(recordOf<T>);
+  lastAnswers.set(question, { documents, records });
   return records;
 }
 
