@@ -72,6 +72,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
   const attempt = useAttempt();
   const toggle = (
     <Switch
+      accessible
       aria-label={row.title}
       value={value}
       onValueChange={(next) => attempt(() => onChange(next))}

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   ground: '#FFFFFF',
@@ -63,14 +63,10 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-function onSchemeChange(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// Read once, then followed. In a browser each further read can swallow a change, and leave half a screen behind.
+export const useIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark', true));
 
-// The web's useColorScheme resubscribes on each render, and can miss a change.
-export const useIsDark = () =>
-  useSyncExternalStore(onSchemeChange, () => Appearance.getColorScheme() === 'dark');
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -18,7 +18,12 @@ async function hubThat(answer) {
   const hub = createServer((_, response) => answer(response)).listen(0, '127.0.0.1');
   await once(hub, 'listening');
   onTestFinished(() => hub.close().closeAllConnections());
-  return { HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}`, OCR_MODEL_FOLDER: '', THREADS: '1' };
+  return {
+    HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}`,
+    MODEL_FOLDER: DEFAULT_MODEL_FOLDER,
+    OCR_MODEL_FOLDER: '',
+    THREADS: '1',
+  };
 }
 const refusingHub = () => hubThat((response) => response.writeHead(404).end());
 const run = (args, env) => execa(process.execPath, [MAIN, ...args], { env, reject: false });
