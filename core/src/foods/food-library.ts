@@ -140,7 +140,7 @@ export function createFoodLibrary(sources: FoodSources): FoodLibrary {
         limit,
       ),
     parsePhrase: (text, ownFoods) =>
-      parsePhrase(text, language, ownFoods ? [finderOfOwn(ownFoods), finder] : [finder]),
+      parsePhrase(text, language, ownFoods ? [finderOfOwn(ownFoods), finder] : [finder], partsOf),
     staples: () => STAPLES.flatMap((foodRef) => find(foodRef) ?? []),
   };
 }

@@ -70,6 +70,7 @@ describe('where one food ends and the next begins', () => {
     ['two eggs one banana', 'egg 100, banana 118'],
     ['banana\napple', 'banana 118, apple 182'],
     ['For breakfast I had a banana. Tea without sugar', 'banana 118, tea 240'],
+    ['caesar salad without the croutons', 'romaine-lettuce 145, caesar-dressing 38, parmesan 15'],
     ['2 four cheese pizzas', 'four-cheese-pizza 640'],
     ['100 g glass noodles', 'glass-noodles 100'],
     ['a tbsp of half and half', 'half-and-half 15'],

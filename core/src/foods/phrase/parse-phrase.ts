@@ -2,6 +2,7 @@ import { MAX_GRAMS, MIN_GRAMS } from '../../meals/meal-item.ts';
 import type { Language } from '../../settings/language.ts';
 import type { Food } from '../food.ts';
 import type { FoodFinder } from '../food-finder.ts';
+import { splitWords, stemOf } from '../search-words.ts';
 import { chooseFood } from './choose-food.ts';
 import { type PhrasePart, splitPhrase } from './split-phrase.ts';
 import { weigh } from './weigh.ts';
@@ -34,14 +35,33 @@ function toItem(
     : { text, stated, alternatives: [food, ...others] };
 }
 
+type PartsOf = (foodRef: string, grams: number) => { food: Food; grams: number }[];
+
+const stemsOf = (name: string) => splitWords(name).map(stemOf);
+
+/** A dish whose recipe holds what was left out becomes its other ingredients. */
+function leaveOut(item: PhraseItem, omitted: string | undefined, partsOf: PartsOf): PhraseItem[] {
+  if (!omitted || !item.food || !item.grams) return [item];
+  const unwanted = stemsOf(omitted).at(-1);
+  const parts = partsOf(item.food.foodRef, item.grams);
+  const kept = parts.filter(({ food }) => !stemsOf(food.name).some((stem) => stem === unwanted));
+  if (kept.length === parts.length || kept.length === 0) return [item];
+  return kept.map((part) => ({ ...part, text: item.text, stated: true, alternatives: [] }));
+}
+
 /** "2 eggs, a slice of toast and 300 ml milk" as three weighed foods. */
-export function parsePhrase(text: string, language: Language, finders: readonly FoodFinder[]): PhraseItem[] {
+export function parsePhrase(
+  text: string,
+  language: Language,
+  finders: readonly FoodFinder[],
+  partsOf: PartsOf,
+): PhraseItem[] {
   const cut =
     text.length > MAX_PHRASE_LENGTH ? text.slice(0, MAX_PHRASE_LENGTH).search(/[^,;\n，、]*$/) : text.length;
   const parts = splitPhrase(text.slice(0, cut), language, (words) =>
     finders.some((finder) => finder.isName(words)),
   );
-  const items = parts.map((part) => toItem(part, language, finders));
+  const items = parts.flatMap((part) => leaveOut(toItem(part, language, finders), part.omitted, partsOf));
   const rest = text.slice(cut).trim();
   return rest ? [...items, { text: rest, stated: false, alternatives: [] }] : items;
 }

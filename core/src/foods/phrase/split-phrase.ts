@@ -9,6 +9,8 @@ export interface PhrasePart {
   /** As it was typed. */
   text: string;
   name: string;
+  /** What follows "without". */
+  omitted?: string;
   amount: Amount;
 }
 
@@ -41,7 +43,8 @@ function knownNameEnd(tokens: readonly Token[], from: number, isName: IsName) {
 function nameOf(tokens: readonly Token[]) {
   const words = wordsOf(tokens);
   const excluded = words.findIndex((word) => EXCLUDERS.has(word));
-  return (excluded > 0 ? words.slice(0, excluded) : words).join(' ');
+  if (excluded <= 0) return { name: words.join(' ') };
+  return { name: words.slice(0, excluded).join(' '), omitted: words.slice(excluded + 1).join(' ') };
 }
 
 /** A weight after the name is the total; a count after it, as in "eggs x2", multiplies. */
@@ -86,12 +89,12 @@ export function splitPhrase(text: string, language: Language, isName: IsName): P
     const trails = before.amount.measures.length === 0 || endsItem(tokens[after.end]);
     const end = trails ? after.end : nameEnd;
     const amount = trails ? combined(before.amount, after.amount) : before.amount;
-    return { first, end, name: nameOf(tokens.slice(nameStart, nameEnd)), amount };
+    return { first, end, ...nameOf(tokens.slice(nameStart, nameEnd)), amount };
   }
 
   const parts: PhrasePart[] = [];
   for (let index = 0; index < tokens.length;) {
-    const { first, end, name, amount } = readItem(index);
+    const { first, end, name, omitted, amount } = readItem(index);
     const typed = end > first ? text.slice(tokens[first]?.start, tokens[end - 1]?.end) : '';
     const previous = parts.at(-1);
     // "rice, 200 g"
@@ -101,7 +104,7 @@ export function splitPhrase(text: string, language: Language, isName: IsName): P
         text: `${previous.text}, ${typed}`,
         amount: combined(previous.amount, amount),
       };
-    } else if (typed) parts.push({ text: typed, name, amount });
+    } else if (typed) parts.push({ text: typed, name, omitted, amount });
     index = Math.max(end, index + 1);
   }
   return parts;
