@@ -1,7 +1,6 @@
 import type { Ref } from 'react';
 
-/** `system-only`: a page served over plain HTTP gets no live picture, but may open the phone's camera app. */
-export type CameraState = 'starting' | 'ready' | 'denied' | 'missing' | 'system-only';
+export type CameraState = 'starting' | 'ready' | 'denied' | 'missing';
 
 export interface CameraHandle {
   /** A shrunk JPEG in base64. */

@@ -18,10 +18,6 @@ const stateAfter = (error: unknown): CameraState =>
 
 function useStream(video: Video, onState: CameraProps['onState']) {
   useEffect(() => {
-    if (!window.isSecureContext) {
-      onState(matchMedia('(pointer: coarse)').matches ? 'system-only' : 'missing');
-      return;
-    }
     const opening = navigator.mediaDevices.getUserMedia({ video: BACK_CAMERA }).then(
       (stream) => {
         if (video.current) video.current.srcObject = stream;

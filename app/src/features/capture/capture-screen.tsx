@@ -1,4 +1,3 @@
-import CameraGlyph from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState } from 'react';
@@ -8,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Camera, openCameraSettings } from '../../platform/camera';
 import type { CameraHandle, CameraState } from '../../platform/camera-types';
 import { haptics } from '../../platform/haptics';
-import { pickPhoto, takeSystemPhoto } from '../../platform/pick-photo';
+import { pickPhoto } from '../../platform/pick-photo';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Stack } from '../../ui/layout';
@@ -62,15 +61,7 @@ export function CaptureScreen(props: ScreenProps<'Capture'>) {
           />
         ) : (
           <Stack gap="sm">
-            {state === 'system-only' && (
-              <Button icon={CameraGlyph} label={t.shutter} onPress={() => capture(takeSystemPhoto)} />
-            )}
-            <Button
-              icon={Images}
-              variant={state === 'system-only' ? 'secondary' : 'primary'}
-              label={t.library}
-              onPress={pick}
-            />
+            <Button icon={Images} label={t.library} onPress={pick} />
             <Button variant="plain" label={photo.review.enterManually} onPress={enterManually} />
           </Stack>
         )}
@@ -94,11 +85,7 @@ function NoCamera({ state }: { state: CameraState }) {
           )}
         </EmptyState>
       ) : (
-        <EmptyState
-          icon={Images}
-          title={t.missingTitle}
-          message={state === 'missing' ? t.missing : t.systemOnly}
-        />
+        <EmptyState icon={Images} title={t.missingTitle} message={t.missing} />
       )}
     </ScrollView>
   );

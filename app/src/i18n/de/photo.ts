@@ -18,7 +18,6 @@ export const photo: typeof english = {
     openSettings: 'Einstellungen öffnen',
     missingTitle: 'Foto deiner Mahlzeit hinzufügen',
     missing: 'Hier ist keine Kamera verfügbar. Ein Foto von Teller, Nährwerttabelle oder Barcode genügt.',
-    systemOnly: 'Nimm eins auf oder wähle ein vorhandenes. Teller, Nährwerttabelle oder Barcode genügen.',
     unreadable: 'Das Foto ließ sich nicht öffnen. Wähle ein Bild als JPEG, PNG oder WebP.',
     notStored: 'Das Foto ist noch nicht gespeichert',
   },

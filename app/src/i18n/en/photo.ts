@@ -63,7 +63,6 @@ export const photo = {
     openSettings: 'Open Settings',
     missingTitle: 'Add a photo of your meal',
     missing: 'There is no camera to use here. A photo of a plate, a nutrition label or a barcode will do.',
-    systemOnly: 'Take one now or choose one you have. A plate, a nutrition label or a barcode will do.',
     unreadable: 'That photo could not be opened. Choose a JPEG, PNG or WebP picture.',
     notStored: 'The photo has not been stored yet',
   },

@@ -19,7 +19,6 @@ export const photo: typeof english = {
     missingTitle: 'Añade una foto de tu comida',
     missing:
       'Aquí no hay ninguna cámara disponible. Sirve una foto de un plato, una etiqueta o un código de barras.',
-    systemOnly: 'Haz una ahora o elige una que tengas. Sirve un plato, una etiqueta o un código de barras.',
     unreadable: 'No se pudo abrir esa foto. Elige una imagen JPEG, PNG o WebP.',
     notStored: 'La foto aún no se ha guardado',
   },

@@ -19,7 +19,6 @@ export const photo: typeof english = {
     missingTitle: 'Ajoutez une photo de votre repas',
     missing:
       'Aucun appareil photo n’est disponible ici. Une photo d’assiette, d’étiquette ou de code-barres suffit.',
-    systemOnly: 'Prenez-en une ou choisissez-en une. Une assiette, une étiquette ou un code-barres suffit.',
     unreadable: 'Cette photo n’a pas pu être ouverte. Choisissez une image JPEG, PNG ou WebP.',
     notStored: 'La photo n’est pas encore enregistrée',
   },

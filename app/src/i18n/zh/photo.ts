@@ -16,7 +16,6 @@ export const photo: typeof english = {
     openSettings: '打开设置',
     missingTitle: '添加餐食照片',
     missing: '没有可用的相机。餐盘、营养成分表或条形码的照片都可以。',
-    systemOnly: '现在拍一张，或选择已有的照片。餐盘、营养成分表或条形码都可以。',
     unreadable: '无法打开这张照片。请选择 JPEG、PNG 或 WebP 图片。',
     notStored: '照片尚未保存',
   },
