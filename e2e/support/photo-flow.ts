@@ -7,6 +7,9 @@ type File = string | { name: string; mimeType: string; buffer: Buffer };
 
 /** From Capture. */
 export async function choosePhoto(page: Page, file: File = photo('croissant.jpg')) {
+  // The library button moves once it is known whether there is a camera.
+  const liveShutter = button(page, 'Take photo').and(page.locator(':enabled'));
+  await expect(liveShutter.or(button(page, 'Enter manually'))).toBeVisible();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose a photo').click();
   await (await chooser).setFiles(file);
