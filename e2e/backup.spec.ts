@@ -65,6 +65,8 @@ test('acceptance 12: Delete all returns to the empty state, and a full backup br
   await expectAccessible(page);
   await button(page, 'Delete all').click();
   await expect(page.getByText('No meals yet today')).toBeVisible();
+  // The address follows the screen a moment later.
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(page.getByText('No meals yet today')).toBeVisible();
   expect(await storedFiles(page, 'photos')).toBe(0);
