@@ -49,7 +49,7 @@ const scenes = [];
 for (const tokens of photos) scenes.push(await describeScene(tower, surfaces, await sightOf(tower, tokens)));
 const plates = platesOf(labels, scenes);
 
-const index = createFoodIndex(multiply);
+const index = await createFoodIndex(1);
 // New axes would make the fingerprints in users' diaries useless, so existing ones are kept.
 if (!existsSync(FINGERPRINT_AXES_URL)) {
   const axes = await fitFingerprint(

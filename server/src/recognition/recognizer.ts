@@ -33,7 +33,7 @@ export async function createRecognizer(settings: RecognizerSettings): Promise<Re
       const meal = await plate.recognize(sight, isLabel ? {} : { hint, locale });
       const look = isLabel ? LOOK_OF_LABEL : lookOfPackage(sight.embedding);
       const found = look
-        ? await readPackage(photo, { look, hint, looks: plate.rank(sight, Infinity) })
+        ? await readPackage(photo, { look, hint, looks: await plate.rank(sight, Infinity) })
         : meal;
       return {
         ...found,

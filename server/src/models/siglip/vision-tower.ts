@@ -54,26 +54,28 @@ function encoderGraph(weights: Weights, precision: Precision) {
 /** The model's pooling head, once for each region: a region's weights scale the attention to its patches. */
 function poolingGraph(weights: Weights) {
   const graph = new TransformerGraph(weights);
-  const project = (x: string, part: number, perm: bigint[]) => {
-    const weight = weights.read('head.attention.in_proj_weight', part * WIDTH * WIDTH, WIDTH * WIDTH);
-    const projected = graph.affine(
-      x,
-      weight,
-      weights.read('head.attention.in_proj_bias', part * WIDTH, WIDTH),
-    );
-    return graph.op('Transpose', [graph.op('Reshape', [projected, graph.integers(-1, HEADS, HEAD_WIDTH)])], {
-      perm,
-    });
-  };
+  const [queryWeight, keyWeight, valueWeight] = [0, 1, 2].map((part) =>
+    weights.read('head.attention.in_proj_weight', part * WIDTH * WIDTH, WIDTH * WIDTH),
+  );
+  const biasOf = (part: number) => weights.read('head.attention.in_proj_bias', part * WIDTH, WIDTH);
+  const byHead = (weight: Float32Array) => graph.constant(weight, [HEADS, HEAD_WIDTH, WIDTH]);
   const tokens = graph.input('tokens');
-  const query = project(graph.constant(weights.read('head.probe'), [1, WIDTH]), 0, [1n, 0n, 2n]);
-  const logits = graph.op('FusedMatMul', [query, project(tokens, 1, [1n, 2n, 0n])], {
+  const query = graph.op('Reshape', [
+    graph.affine(graph.constant(weights.read('head.probe'), [1, WIDTH]), queryWeight!, biasOf(0)),
+    graph.integers(HEADS, 1, HEAD_WIDTH),
+  ]);
+  // No token is projected: the keys' weights fold into the one fixed query, and the values' apply after the sum.
+  const logits = graph.op('FusedMatMul', [graph.op('MatMul', [query, byHead(keyWeight!)]), tokens], {
     alpha: HEAD_WIDTH ** -0.5,
+    transB: 1n,
   });
   const attention = graph.op('Softmax', [
     graph.op('Add', [logits, graph.op('Log', [graph.input('regions')])]),
   ]);
-  const heads = graph.op('MatMul', [attention, project(tokens, 2, [1n, 0n, 2n])]);
+  const heads = graph.op('Add', [
+    graph.op('FusedMatMul', [graph.op('MatMul', [attention, tokens]), byHead(valueWeight!)], { transB: 1n }),
+    graph.constant(biasOf(2), [HEADS, 1, HEAD_WIDTH]),
+  ]);
   const joined = graph.op('Reshape', [
     graph.op('Transpose', [heads], { perm: [1n, 0n, 2n] }),
     graph.integers(-1, WIDTH),

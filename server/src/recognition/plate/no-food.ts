@@ -11,13 +11,14 @@ const NON_FOOD_PRIOR = 2;
 
 export function createNoFoodCheck(index: FoodIndex) {
   const nonFood = NON_FOOD_PROMPTS.map(textEmbedding);
-  return (embedding: Vector) => {
+  return async (embedding: Vector) => {
     const others = Float32Array.of(
       SOMETHING_ELSE,
       ...nonFood.map((vector) => LOGIT_SCALE * dot(vector, embedding)),
     );
     return (
-      logSumExp(others) + NON_FOOD_PRIOR > logSumExp(addVectors([index.logitsOf(embedding), index.priors]))
+      logSumExp(others) + NON_FOOD_PRIOR >
+      logSumExp(addVectors([await index.logitsOf(embedding), index.priors]))
     );
   };
 }

@@ -27,7 +27,7 @@ export async function createPlateRecognizer({
 }) {
   const tower = await loadVisionTower(modelFolder, threads);
   const multiply = await createMultiplier(1);
-  const index = createFoodIndex(multiply);
+  const index = await createFoodIndex(threads);
   const fitted = readFitted();
   const readScene = createSceneReader(tower, index, multiply);
   const showsNoFood = createNoFoodCheck(index);
@@ -38,8 +38,8 @@ export async function createPlateRecognizer({
     look: async (photo: Photo) => sightOf(tower, await tower.encode(await shrinkForModel(photo))),
 
     /** The catalogue's foods by how well they describe the whole photo. */
-    rank(sight: Sight, limit: number) {
-      const logits = index.logitsOf(sight.embedding);
+    async rank(sight: Sight, limit: number) {
+      const logits = await index.logitsOf(sight.embedding);
       const ranked = index.foods.map((food, place) => ({ food, logit: logits[place]! }));
       return ranked.sort((a, b) => b.logit - a.logit).slice(0, limit);
     },
@@ -47,7 +47,7 @@ export async function createPlateRecognizer({
     /** Names are English; `locale` is the language of the hint. */
     async recognize(sight: Sight, request: { hint?: string; locale?: string } = {}): Promise<PlateResult> {
       const scene = await describeScene(tower, fitted.surfaces, sight);
-      const seen = showsNoFood(sight.embedding) ? [] : await readScene(scene, fitted);
+      const seen = (await showsNoFood(sight.embedding)) ? [] : await readScene(scene, fitted);
       const hint = request.hint ? await readHint(request.hint, request.locale ?? 'en') : undefined;
       const findings = hint ? applyHint(seen, hint) : seen;
       return {

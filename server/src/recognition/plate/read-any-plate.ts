@@ -66,7 +66,7 @@ export function createPlateReader(tower: VisionTower, index: FoodIndex) {
 
   return async (scene: Scene, calibration: number[]): Promise<Finding[]> => {
     const overall = addVectors([scene.embedding, scene.foodEmbedding], [1 - FOOD_ALONE, FOOD_ALONE]);
-    const whole = index.logitsOf(overall);
+    const whole = await index.logitsOf(overall);
     const claims = await claimsOf(scene, whole);
     const regions = claims.map(({ windows }) =>
       addVectors(
@@ -75,6 +75,7 @@ export function createPlateReader(tower: VisionTower, index: FoodIndex) {
       ),
     );
     const embeddings = claims.length > 1 ? await embedRegions(tower, scene, regions) : [overall];
+    const upClose = await index.logitsOfEach(embeddings);
 
     const foods = claims.map(({ place }) => index.foods[place]!);
     const findings = claims.map(({ share }, rank) => {
@@ -82,7 +83,7 @@ export function createPlateReader(tower: VisionTower, index: FoodIndex) {
       // Up close, a composed dish looks like its ingredients, so the whole photo names it.
       const context = rank > 0 ? 0 : isComposed(foods[0]!) ? 1 : CONTEXT;
       const company = Float32Array.from(index.foods, oddsBeside(foods.toSpliced(rank, 1)));
-      const logits = addVectors([index.logitsOf(embedding), whole, company], [1 - context, context, 1]);
+      const logits = addVectors([upClose[rank]!, whole, company], [1 - context, context, 1]);
       const finding = findingFrom(
         likeliest(index, logits),
         { share, fill: scene.fill, ...count(embedding) },

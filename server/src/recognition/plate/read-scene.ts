@@ -16,9 +16,9 @@ import { addVectors } from './vectors.ts';
 const STRANGER_LEAD = 4;
 
 /** How far the best food that the weighed plates never showed leads the best one that they did. */
-function strangerLead(index: FoodIndex, { embedding }: Scene, known: string[]) {
+async function strangerLead(index: FoodIndex, { embedding }: Scene, known: string[]) {
   const families = familiesOf(known);
-  const logits = addVectors([index.logitsOf(embedding), index.priors]);
+  const logits = addVectors([await index.logitsOf(embedding), index.priors]);
   const bestOf = (isKnown: boolean) =>
     maxOf(logits.filter((_, place) => families.has(index.foods[place]!.family) === isKnown));
   return bestOf(false) - bestOf(true);
@@ -43,7 +43,7 @@ export function createSceneReader(tower: VisionTower, index: FoodIndex, multiply
     const learnt = findingsOf(await weigh(scene, weighed, multiply), calibration.weighed);
     const knowsTheFood =
       familiarity > 0.5 &&
-      strangerLead(index, scene, weighed.foodRefs) < STRANGER_LEAD * (2 * familiarity - 1) ** 2;
+      (await strangerLead(index, scene, weighed.foodRefs)) < STRANGER_LEAD * (2 * familiarity - 1) ** 2;
     if (knowsTheFood && familiarity === 1) return learnt;
 
     // One reader names the foods, and both have a say in the energy.
