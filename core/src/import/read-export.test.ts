@@ -72,6 +72,11 @@ describe('what a file leaves open', () => {
     expect((await read(either)).questions).toEqual([{ topic: 'decimalMark', example: '1.050' }]);
     expect(summarize(await read(either, { decimalMark: 'comma' })).kcal).toBe(1050);
   });
+
+  it('reads 1,050 kcal among decimal commas as the macros of its row say', async () => {
+    const rows = ['Date;Meal;Calories;Fat (g)', '2024-03-04;Lunch;1,050;40,5', '2024-03-04;Snacks;1,050;0,1'];
+    expect((await read(rows.join('\n'))).foods.map(({ totals }) => totals.kcal)).toEqual([1050, 1.05]);
+  });
 });
 
 describe('refusals', () => {

@@ -1,5 +1,6 @@
-import type { NutrientKey, Nutrients } from '../nutrition/nutrients.ts';
+import { kcalFromMacros, type NutrientKey, type Nutrients } from '../nutrition/nutrients.ts';
 import { KJ_PER_KCAL } from '../logging/quick-add.ts';
+import { isAmbiguousDecimal } from '../text/decimal.ts';
 import { isUnknown } from './numbers.ts';
 
 /** The names that each nutrient's column has in any of the exports. */
@@ -15,6 +16,9 @@ export const NUTRIENT_COLUMNS: Record<NutrientKey, string[]> = {
 };
 export const KJ_COLUMNS = ['energy kj', 'kilojoules kj'];
 const OPTIONAL_NUTRIENTS = (Object.keys(NUTRIENT_COLUMNS) as NutrientKey[]).filter((key) => key !== 'kcal');
+
+/** Macros with this many times the row's energy show that its mark groups thousands. */
+const GROUPED_FROM = 100;
 
 export class UnreadableNumber extends Error {}
 
@@ -61,6 +65,13 @@ export class Row {
     const kj = kcal === undefined ? this.number(...KJ_COLUMNS) : undefined;
     const totals: Nutrients = { kcal: kj === undefined ? kcal : kj / KJ_PER_KCAL };
     for (const key of OPTIONAL_NUTRIENTS) totals[key] = this.optionalNumber(...NUTRIENT_COLUMNS[key]);
+    // A spreadsheet can give the macros decimal commas and leave Lose It's "1,050" as it was.
+    if (
+      kcal &&
+      kcal * GROUPED_FROM < kcalFromMacros(totals) &&
+      isAmbiguousDecimal(this.text(...NUTRIENT_COLUMNS.kcal))
+    )
+      totals.kcal = Math.round(kcal * 1000);
     return totals;
   }
 
