@@ -83,7 +83,7 @@ export async function crossValidate(plates: Plate[], surfaces: SurfaceProbe, too
   for (const [fold, tested] of Map.groupBy(trials, ({ label }) => label.fold)) {
     const settings = settingsFrom(trials.filter(({ label }) => label.fold !== fold));
     for (const { label, scene, weighed, general, size } of tested) {
-      const findings = (await showsNoFood(scene.embedding))
+      const findings = (await showsNoFood(scene))
         ? []
         : await readScene(scene, { surfaces, weighed, ...settings });
       answers.push({ label, findings });

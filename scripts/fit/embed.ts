@@ -5,8 +5,9 @@ import { fileURLToPath } from 'node:url';
 import { DEFAULT_MODEL_FOLDER, ensureModelFiles } from '../../server/src/models/download.ts';
 import { SIGLIP_TEXT_FILES } from '../../server/src/models/siglip/files.ts';
 import { loadTextTower } from '../../server/src/models/siglip/text-tower.ts';
+import { OR } from '../../server/src/recognition/plate/prompts.ts';
 import { readTextBank, TEXT_BANK_URL } from '../../server/src/recognition/plate/text-bank.ts';
-import { packDirection } from '../../server/src/recognition/plate/vectors.ts';
+import { addVectors, packDirection } from '../../server/src/recognition/plate/vectors.ts';
 import { shippedPrompts } from './prompts.ts';
 
 const SAVE_EVERY = 200;
@@ -29,7 +30,8 @@ if (missing.length) {
   await ensureModelFiles(SIGLIP_TEXT_FILES, { folder });
   const embed = await loadTextTower(folder, Math.ceil(availableParallelism() / 2));
   for (const [index, prompt] of missing.entries()) {
-    bank.set(prompt, packDirection(await embed(prompt)));
+    const wordings = await Promise.all(prompt.split(OR).map(embed));
+    bank.set(prompt, packDirection(addVectors(wordings)));
     if ((index + 1) % SAVE_EVERY) continue;
     save();
     console.error(`${index + 1} of ${missing.length}`);

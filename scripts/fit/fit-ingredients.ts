@@ -1,12 +1,16 @@
+import { catalogueFood } from '@tracker/core/foods/catalogue';
 import type { Multiply } from '../../server/src/models/siglip/multiplier.ts';
 import { WIDTH } from '../../server/src/models/siglip/weights.ts';
 import {
+  amountsFrom,
   type IngredientModel,
-  sharesFrom,
-  startingPrototypes,
+  LOG_SCALE,
+  type WindowedScene,
   windowInputs,
-} from '../../server/src/recognition/plate/ingredient-shares.ts';
-import type { Scene } from '../../server/src/recognition/plate/scene.ts';
+} from '../../server/src/recognition/plate/ingredient-amounts.ts';
+import { LOGIT_SCALE, sum } from '../../server/src/recognition/plate/odds.ts';
+import { foodPrompt } from '../../server/src/recognition/plate/prompts.ts';
+import { textEmbedding } from '../../server/src/recognition/plate/text-bank.ts';
 import {
   addVectors,
   dot,
@@ -18,33 +22,61 @@ import {
 import { createAdam, transposed } from './solvers.ts';
 
 export interface Example {
-  scene: Scene;
-  /** Each ingredient's part of the plate's weight. */
-  shares: Vector;
+  scene: WindowedScene;
+  grams: number;
+  kcal: number;
+  /** Each ingredient's part of the plate's weight. Absent if the plate is mostly other foods. */
+  shares?: Vector;
 }
 
-const EPOCHS = 12;
-const BATCHES = 28;
+const EPOCHS = 6;
+const BATCH_SIZE = 25;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const FULL_PHOTO_GRAMS = 430;
 
-/** The slopes of the cross-entropy between true and predicted shares. No window has a label of its own. */
-function slopesOf({ scene, shares: truth }: Example, products: Vector[], model: IngredientModel) {
-  const { chances, shares, weights } = sharesFrom(products, scene, model);
-  const byShare = shares.map((share, i) => 1 - truth[i]! / (share + 1e-4));
-  const byArea = byShare.map((slope, i) => slope * weights[i]!);
+/** The sentences, at the lower temperature that small windows need, and the food table. */
+function untuned(foodRefs: string[]): IngredientModel {
+  const foods = foodRefs.map((foodRef) => catalogueFood(foodRef)!);
+  const rows = [...foods.map((food) => textEmbedding(foodPrompt(food))), new Float32Array(2 * WIDTH)];
   return {
-    logDensities: byShare.map((slope, i) => slope * shares[i]!),
-    logits: chances.map((row, window) => {
-      const average = dot(row, byArea);
-      return row.map((chance, i) => scene.windows[window]!.share * chance * (byArea[i]! - average));
-    }),
+    prototypes: joinRows(rows).map((value) => 0.75 * LOGIT_SCALE * value),
+    biases: new Float32Array(foods.length + 2),
+    logGrams: Float32Array.from(foods, () => Math.log(FULL_PHOTO_GRAMS)),
+    kcalPerGram: Float32Array.from(foods, ({ per100g }) => (per100g.kcal ?? 0) / 100),
   };
 }
 
-/** Consecutive photos show the same plate, so a batch takes every 28th. */
+/** The slope of a rounded absolute error between cube roots, so that the largest plates do not decide the fit. */
+function slopeOfMiss(said: number, truth: number) {
+  const miss = Math.cbrt(said) - Math.cbrt(truth);
+  return miss / Math.hypot(miss, 0.2) / (3 * Math.cbrt(said) ** 2);
+}
+
+/** Slopes of the errors in weight and energy, and of the shares' cross-entropy. No window has a label of its own. */
+function slopesOf(truth: Example, products: Vector[], model: IngredientModel) {
+  const said = amountsFrom(products, truth.scene, model);
+  const total = sum(said.grams);
+  const [byTotal, byKcal] = [slopeOfMiss(total, truth.grams), slopeOfMiss(said.kcal, truth.kcal)];
+  const byGrams = said.grams.map(
+    (grams, i) => byTotal + (truth.shares ? (1 - truth.shares[i]! / (grams / total + 1e-4)) / total : 0),
+  );
+  return said.windows.map(({ chances, grams, richness, kcal }) => {
+    const logGrams = grams.map((own, i) => own * (byGrams[i]! + byKcal * richness * model.kcalPerGram[i]!));
+    const byLogVolume = sum(logGrams);
+    const logits = logGrams.map((slope, i) => slope - chances[i]! * byLogVolume);
+    return {
+      logGrams,
+      scores: Float32Array.of(...logits, LOG_SCALE * byLogVolume, LOG_SCALE * byKcal * kcal),
+    };
+  });
+}
+
+/** Neighbouring examples show the same plate. Steps of the golden ratio send them to batches far apart. */
 function batchesOf(examples: Example[]) {
-  const mean = meanVector(examples.flatMap(({ scene }) => windowInputs(scene)));
-  const batches = Array.from({ length: Math.min(BATCHES, examples.length) }, (_, batch) => {
-    const members = examples.filter((_, i) => i % BATCHES === batch);
+  const mean = meanVector(examples.map(({ scene }) => meanVector(windowInputs(scene))));
+  const count = Math.ceil(examples.length / BATCH_SIZE);
+  const batches = Array.from({ length: count }, (_, batch) => {
+    const members = examples.filter((_, i) => Math.floor(((i * GOLDEN_RATIO) % 1) * count) === batch);
     const inputs = members
       .flatMap(({ scene }) => windowInputs(scene))
       .map((input) => addVectors([input, mean], [1, -1]));
@@ -59,27 +91,28 @@ export async function fitIngredients(
   multiply: Multiply,
 ): Promise<IngredientModel> {
   const { mean, batches } = batchesOf(examples);
-  const prototypes = startingPrototypes(foodRefs);
+  const model = untuned(foodRefs);
   // Training is quicker on centred inputs; the biases hold the difference meanwhile.
-  const atMean = () => Float32Array.from(rowsOf(prototypes, WIDTH), (prototype) => dot(prototype, mean));
-  const model = { prototypes, biases: atMean(), logDensities: new Float32Array(foodRefs.length) };
-  const movePrototypes = createAdam(prototypes, 1.5e-5);
+  const atMean = () =>
+    Float32Array.from(rowsOf(model.prototypes, WIDTH), (prototype) => dot(prototype, mean));
+  model.biases.set(atMean());
+  const movePrototypes = createAdam(model.prototypes, 1.5e-5);
   const moveBiases = createAdam(model.biases, 1e-3);
-  const moveDensities = createAdam(model.logDensities, 1e-2);
+  const moveLogGrams = createAdam(model.logGrams, 1e-3);
 
   const steps = EPOCHS * batches.length;
   for (let step = 0; step < steps; step++) {
     const { members, rows, columns } = batches[step % batches.length]!;
-    const products = rowsOf(await multiply(rows, prototypes, WIDTH), foodRefs.length);
-    const slopes = members.map((member) =>
+    const products = rowsOf(await multiply(rows, model.prototypes, WIDTH), model.biases.length);
+    const slopes = members.flatMap((member) =>
       slopesOf(member, products.splice(0, member.scene.windows.length), model),
     );
-    const logits = slopes.flatMap((slope) => slope.logits);
+    const scores = slopes.map((slope) => slope.scores);
     const average = (total: Vector) => total.map((value) => value / members.length);
     const rate = 0.2 * (1 - step / steps);
-    movePrototypes(average(await multiply(transposed(logits), columns, logits.length)), rate);
-    moveBiases(average(addVectors(logits)), 0.4 * rate);
-    moveDensities(average(addVectors(slopes.map((slope) => slope.logDensities))), 0.15 * rate);
+    movePrototypes(average(await multiply(transposed(scores), columns, scores.length)), rate);
+    moveBiases(average(addVectors(scores)), 0.4 * rate);
+    moveLogGrams(average(addVectors(slopes.map((slope) => slope.logGrams))), 0.15 * rate);
   }
   return { ...model, biases: addVectors([model.biases, atMean()], [1, -1]) };
 }

@@ -1,5 +1,6 @@
 import { catalogueFood } from '@tracker/core/foods/catalogue';
 import type { Multiply } from '../../server/src/models/siglip/multiplier.ts';
+import type { WindowedScene } from '../../server/src/recognition/plate/ingredient-amounts.ts';
 import { sum } from '../../server/src/recognition/plate/odds.ts';
 import {
   keyOf,
@@ -15,9 +16,13 @@ import { INGREDIENT_NAMES } from './ingredient-names.ts';
 import { holds, type PlateLabel } from './plate-labels.ts';
 import { meanOf, quantile, solveRidge } from './solvers.ts';
 
-export interface Plate {
+interface SeenPlate {
   label: PlateLabel;
   scene: Scene;
+  mirrored: WindowedScene[];
+}
+
+export interface Plate extends SeenPlate {
   key: PlateKey;
   /** Its place among all the plates, and its likeness to each of them. */
   place: number;
@@ -28,17 +33,18 @@ const FOOD_REFS = Object.keys(INGREDIENT_NAMES);
 const PENALTY = { amounts: 0.02, presence: 0.1 };
 
 /** Keys are rounded as they will ship, since the regression's weights amplify any difference. */
-export function platesOf(labels: PlateLabel[], scenes: Scene[]): Plate[] {
+export function platesOf(seen: SeenPlate[]): Plate[] {
   const shipped = (vector: Vector) => unpackDirection(packDirection(vector));
-  const keys = scenes.map(keyOf).map((key) => ({
-    ...key,
-    photo: shipped(key.photo),
-    food: shipped(key.food),
-    backdrop: shipped(key.backdrop),
-  }));
+  const keys = seen
+    .map(({ scene }) => keyOf(scene))
+    .map((key) => ({
+      ...key,
+      photo: shipped(key.photo),
+      food: shipped(key.food),
+      backdrop: shipped(key.backdrop),
+    }));
   return keys.map((key, place) => ({
-    label: labels[place]!,
-    scene: scenes[place]!,
+    ...seen[place]!,
     key,
     place,
     likenessRow: likenesses(key, keys),
@@ -67,12 +73,18 @@ const gramsWhere = ({ ingredients }: PlateLabel, isWanted: (name: string) => boo
   sum(ingredients.map(({ name, grams }) => (isWanted(name) ? grams : 0)));
 
 function examplesOf(plates: Plate[]) {
-  return plates.flatMap(({ scene, label }) => {
+  return plates.flatMap(({ scene, mirrored, label }) => {
     const grams = Float32Array.from(Object.values(INGREDIENT_NAMES), (names) =>
       gramsWhere(label, (name) => names.includes(name)),
     );
     const total = sum(grams);
-    return total > label.grams / 2 ? [{ scene, shares: grams.map((value) => value / total) }] : [];
+    const shares = total > label.grams / 2 ? grams.map((value) => value / total) : undefined;
+    return [scene, ...mirrored].map((view) => ({
+      scene: view,
+      grams: label.grams,
+      kcal: label.kcal,
+      shares,
+    }));
   });
 }
 

@@ -8,11 +8,11 @@ import { SIGLIP_FILES } from '../../server/src/models/siglip/files.ts';
 import { createMultiplier } from '../../server/src/models/siglip/multiplier.ts';
 import { loadVisionTower } from '../../server/src/models/siglip/vision-tower.ts';
 import { toItem } from '../../server/src/recognition/plate/finding.ts';
-import { FINGERPRINT_AXES_URL } from '../../server/src/recognition/plate/fingerprint.ts';
+import { FINGERPRINT_AXES_URL, lookOf } from '../../server/src/recognition/plate/fingerprint.ts';
 import { FITTED_URL, serializeFitted } from '../../server/src/recognition/plate/fitted.ts';
 import { createFoodIndex } from '../../server/src/recognition/plate/food-index.ts';
 import { describeScene, sightOf } from '../../server/src/recognition/plate/scene.ts';
-import { pixelsOf, tokensOf } from './cached-tokens.ts';
+import { MIRRORS, pixelsOf, tokensOf } from './cached-tokens.ts';
 import { crossValidate } from './cross-validate.ts';
 import { fitFingerprint } from './fit-fingerprint.ts';
 import { fitSurfaces } from './fit-surfaces.ts';
@@ -45,16 +45,28 @@ const sample = [];
 for (let i = 0; i < labels.length; i += 4)
   sample.push({ tokens: photos[i]!, rgb: await pixelsOf(join(folder, labels[i]!.file)) });
 const surfaces = await fitSurfaces(sample, tower, multiply);
-const scenes = [];
-for (const tokens of photos) scenes.push(await describeScene(tower, surfaces, await sightOf(tower, tokens)));
-const plates = platesOf(labels, scenes);
+
+console.error('Running the model on their mirror images…');
+const sceneOf = async (tokens: Float32Array) => describeScene(tower, surfaces, await sightOf(tower, tokens));
+const seen = [];
+for (const [i, label] of labels.entries()) {
+  const mirrored = [];
+  for (const mirror of MIRRORS) {
+    const tokens = await tokensOf(tower, join(folder, label.file), values.cache, mirror);
+    // Without their tokens, which would take gigabytes.
+    const { windows, embedding, area } = await sceneOf(tokens);
+    mirrored.push({ windows, embedding, area });
+  }
+  seen.push({ label, scene: await sceneOf(photos[i]!), mirrored });
+}
+const plates = platesOf(seen);
 
 const index = await createFoodIndex(1);
 // New axes would make the fingerprints in users' diaries useless, so existing ones are kept.
 if (!existsSync(FINGERPRINT_AXES_URL)) {
   const axes = await fitFingerprint(
     index.vectors,
-    scenes.map(({ embedding }) => embedding),
+    plates.map(({ scene }) => lookOf(scene)),
     multiply,
   );
   writeFileSync(FINGERPRINT_AXES_URL, JSON.stringify(axes));

@@ -8,6 +8,7 @@ export function shippedPrompts() {
   const prompts = [
     PACKAGE_PROMPTS,
     plate.NON_FOOD_PROMPTS,
+    plate.EMPTY_PLATE_PROMPT,
     ...plate.RICE_CONTRAST,
     ...plate.SIZE_CONTRASTS.flat(),
     ...plate.COUNT_PROMPTS,

@@ -85,12 +85,12 @@ function withPartsMerged(index: FoodIndex, claims: Claim[]): Claim[] {
  * Two names for one thing cannot both be needed, so one of them takes over the other's windows.
  */
 export function dividePlate(index: FoodIndex, whole: Vector, seen: ScoredWindow[]): Claim[] {
-  const windows = seen.map(({ share, logits }) => ({
-    share,
-    logits: addVectors([logits, index.priors, whole], [1, 1, CONTEXT]),
-  }));
   const chances = softmax(addVectors([whole, index.priors]));
   const main = argMax(chances);
+  // Once a rare dish is on the plate it is rare no longer, or an everyday look-alike would take half of it.
+  const priors = index.priors.with(main, maxOf(index.priors));
+  const expected = addVectors([priors, whole], [1, CONTEXT]);
+  const windows = seen.map(({ share, logits }) => ({ share, logits: addVectors([logits, expected]) }));
   // The surer the name of a composed dish, the likelier that anything else in view is one of its toppings.
   const caution = isComposed(index.foods[main]!) ? 1 + chances[main]! : 1;
   const chosen = grow(index, windows, main, caution);

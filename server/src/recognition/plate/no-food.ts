@@ -1,8 +1,9 @@
 import type { FoodIndex } from './food-index.ts';
 import { LOGIT_SCALE, logSumExp } from './odds.ts';
-import { NON_FOOD_PROMPTS } from './prompts.ts';
+import { EMPTY_PLATE_PROMPT, NON_FOOD_PROMPTS } from './prompts.ts';
+import type { Scene } from './scene.ts';
 import { textEmbedding } from './text-bank.ts';
-import { addVectors, dot, type Vector } from './vectors.ts';
+import { addVectors, dot } from './vectors.ts';
 
 /** Stands for everything that has no sentence: the true name of a food nearly always scores above 12. */
 const SOMETHING_ELSE = 10;
@@ -11,9 +12,12 @@ const NON_FOOD_PRIOR = 2;
 
 export function createNoFoodCheck(index: FoodIndex) {
   const nonFood = NON_FOOD_PROMPTS.map(textEmbedding);
-  return async (embedding: Vector) => {
+  const emptyPlate = textEmbedding(EMPTY_PLATE_PROMPT);
+  return async ({ embedding, foodEmbedding }: Scene) => {
     const others = Float32Array.of(
       SOMETHING_ELSE,
+      // One slice on a large plate looks empty as a whole, but not where the food is.
+      LOGIT_SCALE * dot(emptyPlate, foodEmbedding),
       ...nonFood.map((vector) => LOGIT_SCALE * dot(vector, embedding)),
     );
     return (

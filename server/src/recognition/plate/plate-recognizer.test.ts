@@ -131,6 +131,6 @@ describe('fingerprints', () => {
   });
 
   test('the id is the one that saved dishes carry', async () => {
-    expect((await fingerprintOf(cat)).model).toBe('siglip2-base-224/c7465981');
+    expect((await fingerprintOf(cat)).model).toBe('siglip2-base-224/05c6a032');
   });
 });

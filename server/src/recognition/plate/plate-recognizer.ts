@@ -47,14 +47,14 @@ export async function createPlateRecognizer({
     /** Names are English; `locale` is the language of the hint. */
     async recognize(sight: Sight, request: { hint?: string; locale?: string } = {}): Promise<PlateResult> {
       const scene = await describeScene(tower, fitted.surfaces, sight);
-      const seen = (await showsNoFood(sight.embedding)) ? [] : await readScene(scene, fitted);
+      const seen = (await showsNoFood(scene)) ? [] : await readScene(scene, fitted);
       const hint = request.hint ? await readHint(request.hint, request.locale ?? 'en') : undefined;
       const findings = hint ? applyHint(seen, hint) : seen;
       return {
         kind: findings.length ? 'food' : 'no-food',
         name: mealName(findings, sight.embedding, { keepName: hint !== undefined }),
         items: findings.map(toItem),
-        fingerprint: fingerprintOf(sight.embedding),
+        fingerprint: fingerprintOf(scene),
       };
     },
   };

@@ -36,6 +36,8 @@ const FILL_RANGE = [0.2, 1.1] as const;
 const COUNT_DOUBT = 0.9;
 /** A salad that might be something richer must not grow to a kilogram. */
 const MOST_HEDGE = 3;
+/** The model is surer than it is right: on the weighed plates its log odds are worth this much. */
+const CHANCE_POWER = 0.6;
 
 export function createCounter() {
   const [pieces, slices] = [COUNT_PROMPTS, PIZZA_COUNT_PROMPTS].map((groups) => groups.map(meanEmbedding));
@@ -81,13 +83,10 @@ const energyDensity = ({ per100g }: CatalogueFood) => Math.max(per100g.kcal ?? 0
 /** When the name is in doubt, so is the energy: these grams bring the mean of what the likely foods would. */
 export function hedgedGrams(food: CatalogueFood, guesses: Guess[], extent: Extent) {
   if (isDrink(food)) return gramsOf(food, extent);
-  const logs = guesses.map(
-    (guess) =>
-      guess.chance *
-      Math.log(
-        gramsOf(guess.food, extent) *
-          clamp(energyDensity(guess.food) / energyDensity(food), 1 / MOST_HEDGE, MOST_HEDGE),
-      ),
-  );
-  return Math.exp(sum(logs) / sum(guesses.map(({ chance }) => chance)));
+  const votes = guesses.map(({ chance }) => chance ** CHANCE_POWER);
+  const logs = guesses.map((guess, i) => {
+    const richer = clamp(energyDensity(guess.food) / energyDensity(food), 1 / MOST_HEDGE, MOST_HEDGE);
+    return votes[i]! * Math.log(gramsOf(guess.food, extent) * richer);
+  });
+  return Math.exp(sum(logs) / sum(votes));
 }

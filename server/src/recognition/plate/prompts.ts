@@ -2,7 +2,9 @@ import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
 import { normalizeName } from '@tracker/core/text/normalize';
 
 const photoOf = (thing: string) => `a photo of ${thing}.`;
-export const namePrompt = (name: string) => photoOf(`${name.toLowerCase()}, a type of food`);
+/** Joins wordings of one thing. They ship as one mean embedding, in which the quirks of each count for less. */
+export const OR = ' | ';
+export const namePrompt = (name: string) => [name, photoOf(`${name}, a type of food`)].join(OR).toLowerCase();
 export const foodPrompt = (food: CatalogueFood) => namePrompt(food.look ?? food.name);
 
 /** Synonyms that keep a word of the name and add another, as "cheese pizza" does for "Pizza". */
@@ -20,7 +22,8 @@ export const NON_FOOD_PROMPTS =
   a fish swimming underwater, an underwater scene, a pet, a farm animal, a car, a vehicle, an aircraft, a boat,
   a building, a street, a landscape, a room, furniture, clothing, shoes, a tool, a machine, a kitchen appliance,
   an electronic device, a screen, a document, a book, a toy, a musical instrument, sports equipment, a flower,
-  a plant, cosmetics, an empty plate, a household object, a blank wall, a plain colour, random noise`);
+  a plant, cosmetics, a household object, a blank wall, a plain colour, random noise`);
+export const EMPTY_PLATE_PROMPT = photoOf('an empty plate');
 
 const COUNTED = [
   ['apple', 'apples'],

@@ -2,7 +2,7 @@ import { catalogueFood } from '@tracker/core/foods/catalogue';
 import type { CatalogueFood } from '@tracker/core/foods/catalogue-food';
 import type { Multiply } from '../../models/siglip/multiplier.ts';
 import { type Finding, type Helping, kcalOf, MAX_ALTERNATIVES } from './finding.ts';
-import { type IngredientModel, ingredientShares } from './ingredient-shares.ts';
+import { ingredientAmounts, type IngredientModel } from './ingredient-amounts.ts';
 import { chanceFrom, clamp, logOdds, sum } from './odds.ts';
 import { keyOf, likenesses, type PlateKey, predict, type Regression } from './plate-memory.ts';
 import type { Scene } from './scene.ts';
@@ -35,10 +35,8 @@ export interface Weighing {
 
 const SMALLEST_SHARE = 0.03;
 const MAX_ITEMS = 6;
-/** An ingredient is listed when its confidence and its share add up to this. */
-const WORTH_LISTING = 0.55;
-/** The rest of the energy estimate comes from the ingredients' table values. */
-const REGRESSION_WEIGHT = 0.6;
+/** An ingredient is listed when its confidence and its shares of weight and energy add up to this. */
+const WORTH_LISTING = 0.65;
 /** How far grams may move from the estimated weight so that the items add up to the estimated energy. */
 const GRAMS_LEEWAY = 1.8;
 /** Lighter foods move less: a missed energy estimate is seldom the fault of the cauliflower. */
@@ -57,20 +55,21 @@ function byFamily(members: { food: CatalogueFood; share: number; presence: numbe
 }
 
 export async function weigh(scene: Scene, model: WeighedPlates, multiply: Multiply): Promise<Weighing> {
-  const shares = await ingredientShares(scene, model.ingredients, multiply);
+  const summed = await ingredientAmounts(scene, model.ingredients, multiply);
+  const grams = sum(summed.grams);
   const row = likenesses(keyOf(scene), model.plates);
   const members = model.foodRefs.map((foodRef, i) => ({
     food: catalogueFood(foodRef)!,
-    share: shares[i]!,
+    share: summed.grams[i]! / grams,
     presence: predict(model.presence[i]!, row),
   }));
-  const cubed = (regression: Regression) => Math.max(1, predict(regression, row)) ** 3;
-  const grams = cubed(model.grams);
-  const fromTable = kcalOf(members.map(({ food, share }) => ({ food, grams: share * grams })));
+  // Adding up windows and recalling like plates go wrong in different ways, so their mean beats either.
+  const withRecalled = (amount: number, regression: Regression) =>
+    Math.sqrt(amount * Math.max(1, predict(regression, row)) ** 3);
   return {
     ingredients: byFamily(members).sort((a, b) => b.share - a.share),
-    kcal: cubed(model.kcal) ** REGRESSION_WEIGHT * fromTable ** (1 - REGRESSION_WEIGHT),
-    grams,
+    kcal: withRecalled(summed.kcal, model.kcal),
+    grams: withRecalled(grams, model.grams),
     oilGrams: Math.max(0, predict(model.oil, row)) ** 2,
   };
 }
@@ -98,9 +97,13 @@ function oilOf({ oilGrams: grams }: Weighing): Finding[] {
 }
 
 export function findingsOf(weighing: Weighing, calibration: number[]): Finding[] {
+  const energyOf = ({ food, share }: Ingredient) => kcalOf([{ food, grams: share }]);
+  const energy = sum(weighing.ingredients.map(energyOf));
   const listed = plausible(weighing)
     .map((ingredient) => ({ ...ingredient, confidence: chanceFrom(ingredient.signs, calibration) }))
-    .filter(({ share, confidence }, rank) => rank === 0 || share + confidence >= WORTH_LISTING)
+    .filter(
+      (item, rank) => rank === 0 || item.confidence + item.share + energyOf(item) / energy >= WORTH_LISTING,
+    )
     .slice(0, MAX_ITEMS);
   const unlisted = weighing.ingredients.filter(({ food }) => listed.every((item) => item.food !== food));
   const gramsPerShare = weighing.grams / sum(listed.map(({ share }) => share));
