@@ -8,3 +8,8 @@ export const periodQuery = (diary: Diary, from: string, to = from) =>
     water: diary.water.between(from, to),
     goals: diary.goals.all(),
   });
+
+export function monthQuery(diary: Diary, date: string) {
+  const month = date.slice(0, 7);
+  return periodQuery(diary, `${month}-01`, `${month}-31`);
+}

@@ -1,11 +1,11 @@
 import { targetsOn } from '@tracker/core/goals/goal';
 import { targetsMet } from '@tracker/core/goals/targets-met';
-import { dayTotals } from '@tracker/core/nutrition/totals';
+import { dailyTotals } from '@tracker/core/nutrition/daily-totals';
 import { shiftDate } from '@tracker/core/time/local-time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import { useDiary } from '../../data/diary-context';
-import { periodQuery } from '../../data/period';
+import { monthQuery } from '../../data/period';
 import { useLive } from '../../data/use-live';
 import { useFormat, useMessages } from '../../i18n/locale';
 import { useAppNavigation } from '../../navigation/routes';
@@ -17,18 +17,18 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-/** Reads its own day, so only the rows on screen cost anything. */
+/** The rows of a month share one reading of it, so only the months on screen cost anything. */
 export function DayRow({ date }: { date: string }) {
   const { history: t, common } = useMessages();
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useToday();
-  const day = useLive(periodQuery(useDiary(), date));
-  const totals = dayTotals(day?.meals ?? [], day?.water ?? []);
+  const month = useLive(monthQuery(useDiary(), date));
+  const totals = dailyTotals([date], month?.meals ?? [], month?.water ?? [])[0]!;
   const macros = useMacroTexts(totals.nutrients, 0);
-  if (!day) return <View style={styles.row} />;
+  if (!month) return <View style={styles.row} />;
 
-  const met = targetsMet(totals, targetsOn(date, day.goals));
+  const met = targetsMet(totals, targetsOn(date, month.goals));
   const nearby = { [today]: common.today, [shiftDate(today, -1)]: common.yesterday };
   const title =
     nearby[date] ?? format.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');

@@ -22,12 +22,13 @@ export function Trends() {
   const period = useLive(periodQuery(useDiary(), shiftDate(today, 1 - length), today), {
     keepPrevious: true,
   });
-  const days = dailyTotals(datesEnding(today, length), period?.meals ?? [], period?.water ?? []).map(
-    (day) => ({
-      ...day,
-      targets: targetsOn(day.date, period?.goals ?? []),
-    }),
-  );
+  // Starting the charts sooner would hold up the reading, and flash "nothing logged".
+  if (!period) return null;
+
+  const days = dailyTotals(datesEnding(today, length), period.meals, period.water).map((day) => ({
+    ...day,
+    targets: targetsOn(day.date, period.goals),
+  }));
   return (
     <Stack gap="lg">
       <Segmented
