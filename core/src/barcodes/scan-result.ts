@@ -21,3 +21,13 @@ const FIRM_LEAD = 3;
 export const isFirmScan = (scan: Scan, all: readonly Scan[]) =>
   scan.lineCount >= FIRM_LINES &&
   all.every((other) => other.text === scan.text || scan.lineCount >= FIRM_LEAD * other.lineCount);
+
+/** Each witness is what one treatment of a photo gave. Two must give the same number, firmly when added up. */
+export function agreedScan(witnesses: readonly Scan[][]) {
+  const totals = new Map<string, Scan>();
+  for (const scan of witnesses.flat())
+    totals.set(scan.text, { ...scan, lineCount: scan.lineCount + (totals.get(scan.text)?.lineCount ?? 0) });
+  const isSeconded = ({ text }: Scan) =>
+    witnesses.filter((scans) => scans.some((scan) => scan.text === text)).length > 1;
+  return [...totals.values()].find((total, _, all) => isSeconded(total) && isFirmScan(total, all));
+}
